@@ -1,0 +1,22 @@
+export interface ReadableFile {
+  /** Undefined for a `content://` URI whose provider gives no name. */
+  fileName: string | undefined
+  /** Resolves to at most `maxByteCount` bytes from the start of the file. */
+  readBytes: (maxByteCount: number) => Promise<Uint8Array>
+}
+
+export type SharedContent = { kind: 'text'; text: string } | { kind: 'file'; file: ReadableFile }
+
+/** The ways in which content to import reaches the app. */
+export interface ImportSources {
+  /** Resolves to null if the user cancels the picker. */
+  pickFile: () => Promise<ReadableFile | null>
+  /** Opens a `file://` or `content://` URI received through "Open with". */
+  openFile: (uri: string) => ReadableFile
+  readClipboardText: () => Promise<string>
+  /** Returns what another app sent to this app's Android share target, if anything. */
+  getSharedContent: () => SharedContent | null
+  /** Deletes the shared files, so call it after reading them. */
+  clearSharedContent: () => void
+  fetchUrl: (url: string, options: { signal: AbortSignal }) => Promise<Response>
+}

@@ -1,0 +1,6 @@
+export * from './language-pair'
+export * from './languages'
+export * from './limits'
+export * from './schemas'
+export * from './stored-text'
+export * from './types'

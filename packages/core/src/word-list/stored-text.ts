@@ -1,0 +1,27 @@
+// Soft hyphen, zero-width space, word joiner, byte order mark and iOS's dictation placeholder.
+// The zero-width joiner and non-joiner are kept: Persian and Indic scripts need them to render.
+const ZERO_WIDTH_CHARACTERS = /[\u00AD\u200B\u2060\uFEFF\uFFFC]/g
+const WHITESPACE_OR_CONTROL_RUN = /[\s\p{Cc}]+/gu
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\uFFFC]/u
+
+/** Returns the form in which user text is stored: NFC, one line, single spaces, trimmed. */
+export function normalizeStoredText(text: string): string {
+  return text
+    .replace(ZERO_WIDTH_CHARACTERS, '')
+    .replace(WHITESPACE_OR_CONTROL_RUN, ' ')
+    .trim()
+    .normalize('NFC')
+}
+
+export function isBlankText(text: string): boolean {
+  return !VISIBLE_CHARACTER.test(text)
+}
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length
+}
+
+export function exceedsLength(text: string, maxLength: number): boolean {
+  // A string never has more code points than UTF-16 code units, so most calls skip the count.
+  return text.length > maxLength && countCodePoints(text) > maxLength
+}

@@ -1,0 +1,2 @@
+export * from './build-test-result'
+export * from './digest-sha256'
