@@ -1,1 +1,3 @@
-export {}
+export * from './apply-answer'
+export * from './run'
+export * from './shuffle'

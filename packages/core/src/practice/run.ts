@@ -1,0 +1,1 @@
+export type PracticeMode = 'all' | 'mistakes'

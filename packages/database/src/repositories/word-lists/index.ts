@@ -1,0 +1,5 @@
+export * from './items'
+export * from './merge'
+export * from './search'
+export * from './summaries'
+export * from './word-lists'

@@ -1,0 +1,2 @@
+export * from './build-word-list'
+export * from './test-driver'
