@@ -1,2 +1,3 @@
+export * from './build-class-test'
 export * from './build-test-result'
 export * from './digest-sha256'

@@ -1,1 +1,5 @@
+export * from './class-test-file'
+export * from './create-class-test'
+export * from './multi-part-answers'
+export * from './schemas'
 export * from './types'

@@ -1,1 +1,5 @@
+export * from './block-markers'
+export * from './compression'
 export * from './digest'
+export * from './signature'
+export * from './signed-block'
