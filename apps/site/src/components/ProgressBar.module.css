@@ -1,0 +1,11 @@
+.track {
+  height: 0.625rem;
+  border-radius: var(--radius-pill);
+  background: var(--color-outline-variant);
+}
+
+.fill {
+  height: 100%;
+  border-radius: inherit;
+  background: var(--color-primary);
+}
