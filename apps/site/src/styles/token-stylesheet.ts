@@ -1,6 +1,3 @@
-import type { Plugin } from 'vite'
-
-// Vite bundles its config's relative imports only, and Node 20 cannot load TypeScript source.
 import {
   darkColors,
   durationsMs,
@@ -9,8 +6,7 @@ import {
   radii,
   sizes,
   spacing,
-} from '../../../packages/tokens/src'
-import { createVirtualModulePlugin } from './virtual-module'
+} from '@tallyword/tokens'
 
 const ROOT_FONT_SIZE_PX = 16
 
@@ -31,9 +27,11 @@ function formatRem(sizePx: number): string {
   return `${sizePx / ROOT_FONT_SIZE_PX}rem`
 }
 
-function createTokenStylesheet(): string {
-  return `
-    :root {
+/** Returns the app's tokens as CSS custom properties, such as `--color-on-surface`. */
+export function createTokenStylesheet(): CSSStyleSheet {
+  const stylesheet = new CSSStyleSheet()
+  stylesheet.replaceSync(`
+    :root, ::backdrop {
       ${formatProperties('color', lightColors)}
       ${formatProperties('space', spacing, formatRem)}
       ${formatProperties('radius', radii, formatRem)}
@@ -42,11 +40,7 @@ function createTokenStylesheet(): string {
       ${formatProperties('duration', durationsMs, (durationMs) => `${durationMs}ms`)}
     }
     @media (prefers-color-scheme: dark) {
-      :root { ${formatProperties('color', darkColors)} }
-    }`
-}
-
-/** Serves the app's tokens as CSS custom properties, such as `--color-on-surface`. */
-export function createDesignTokensPlugin(): Plugin {
-  return createVirtualModulePlugin('virtual:tokens.css', createTokenStylesheet)
+      :root, ::backdrop { ${formatProperties('color', darkColors)} }
+    }`)
+  return stylesheet
 }
