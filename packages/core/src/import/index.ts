@@ -1,1 +1,8 @@
-export {}
+export { MAX_INPUT_BYTE_COUNT } from '../encoding'
+export { MAX_IMPORT_ITEM_COUNT } from './limits'
+export { parseListFile } from './list-file'
+export { parseImport } from './parse-import'
+export { countRequiredLists, splitIntoLists } from './split-list'
+export { DELIMITERS } from './text/delimiters'
+export { parseText } from './text/parse-text'
+export type * from './types'

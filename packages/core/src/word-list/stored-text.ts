@@ -25,3 +25,10 @@ export function exceedsLength(text: string, maxLength: number): boolean {
   // A string never has more code points than UTF-16 code units, so most calls skip the count.
   return text.length > maxLength && countCodePoints(text) > maxLength
 }
+
+/** Returns the first `maxLength` code points of `text`, without trailing whitespace. */
+export function truncateText(text: string, maxLength: number): string {
+  // A code point has at most two code units, so the rest of a long text is never read.
+  const codePoints = Array.from(text.slice(0, 2 * maxLength))
+  return codePoints.slice(0, maxLength).join('').trimEnd()
+}
