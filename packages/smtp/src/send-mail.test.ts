@@ -1,3 +1,5 @@
+import { createResultEmail, verifyResultEmail } from '@tallyword/core'
+import { buildTestResult, digestSha256 } from '@tallyword/core/testing'
 import { once } from 'node:events'
 import net from 'node:net'
 import { setImmediate } from 'node:timers/promises'
@@ -50,6 +52,23 @@ describe('delivery', () => {
         },
       },
     ])
+  })
+
+  test.each([3, 2000])('delivers a result of %i items that verifies', async (itemCount) => {
+    const { options, received } = await startSmtpServer()
+    const answers = Array.from({ length: itemCount }, (_, index) => ({
+      prompt: `犬 ${index}`,
+      expectedAnswer: 'bjørn',
+      givenAnswer: 'كلب',
+      isCorrect: false,
+    }))
+    const result = buildTestResult({ answers })
+
+    await sendMail({ ...MESSAGE, ...(await createResultEmail(result, digestSha256)) }, options)
+
+    const { subject, text } = await PostalMime.parse(received[0].raw)
+    const verification = await verifyResultEmail({ subject, body: text }, digestSha256)
+    expect(verification).toEqual({ status: 'verified', result })
   })
 
   test('delivers one message for each of 30 concurrent senders', async () => {

@@ -1,1 +1,8 @@
+export { createResultEmail, type ResultEmail } from './create-result-email'
+export * from './describe-deviations'
+export type { ResultDifference } from './find-differences'
+export { formatResultDateTime, formatResultDuration } from './format-time'
+export { splitResultEmail, type ReceivedEmail } from './received-email'
+export { testResultSchema } from './result-format'
 export * from './types'
+export * from './verify-result-email'
