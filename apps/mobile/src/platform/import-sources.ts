@@ -1,8 +1,8 @@
 export interface ReadableFile {
-  /** Undefined for a `content://` URI whose provider gives no name. */
+  /** Undefined for a `content://` URI that ends in an identifier instead of a name. */
   fileName: string | undefined
-  /** Resolves to at most `maxByteCount` bytes from the start of the file. */
-  readBytes: (maxByteCount: number) => Promise<Uint8Array>
+  /** Resolves to null, without reading, if the file has more than `maxByteCount` bytes. */
+  readBytes: (maxByteCount: number) => Promise<Uint8Array | null>
 }
 
 export type SharedContent = { kind: 'text'; text: string } | { kind: 'file'; file: ReadableFile }
