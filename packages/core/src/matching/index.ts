@@ -1,1 +1,4 @@
+export * from './answer-diff'
+export * from './answer-hint'
+export * from './compare'
 export * from './options'

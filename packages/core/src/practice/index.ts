@@ -1,3 +1,5 @@
 export * from './apply-answer'
-export * from './run'
+export * from './progress'
+export { answerCurrentItem, replaceItem, replaceMissedItem, startRun } from './run'
+export type { PracticeMode, PracticeRun } from './run'
 export * from './shuffle'

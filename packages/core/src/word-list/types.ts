@@ -21,8 +21,8 @@ export interface Item extends WordPair, MissCounts {
   id: string
   listId: string
   sortOrder: number
-  /** Unix time in milliseconds, or null if the item was never answered. */
-  lastAnsweredAt: number | null
+  /** Start (Unix milliseconds) of the last Practise run that reached the item, or null. */
+  lastRunStartedAt: number | null
 }
 
 export type WordListSource = 'own' | 'imported' | 'example' | 'classTest' | 'merged'

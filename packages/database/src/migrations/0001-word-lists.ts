@@ -25,7 +25,7 @@ export const WORD_LISTS_MIGRATION = `
     answer_lang TEXT,
     owed_count INTEGER NOT NULL CHECK (owed_count >= 0),
     total_miss_count INTEGER NOT NULL CHECK (total_miss_count >= 0),
-    last_answered_at INTEGER,
+    last_run_started_at INTEGER,
     CHECK ((prompt_lang IS NULL) = (answer_lang IS NULL))
   ) STRICT;
 

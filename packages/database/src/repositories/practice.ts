@@ -22,6 +22,7 @@ export function recordPracticeAnswer(
   { session, itemId, isCorrect }: PracticeAnswer,
   now: number,
 ): Promise<PracticeSession> {
+  const { listId, mode, startedAt } = session
   return database.runTransaction(async (transaction) => {
     const storedCounts = await transaction.getOne<MissCounts>(
       'SELECT owed_count AS owedCount, total_miss_count AS totalMissCount FROM items WHERE id = ?',
@@ -29,11 +30,12 @@ export function recordPracticeAnswer(
     )
     const { owedCount, totalMissCount } = applyAnswer(storedCounts, isCorrect)
     await transaction.run(
-      'UPDATE items SET owed_count = ?, total_miss_count = ?, last_answered_at = ? WHERE id = ?',
-      [owedCount, totalMissCount, now, itemId],
+      `UPDATE items SET owed_count = ?, total_miss_count = ?,
+         last_run_started_at = coalesce(?, last_run_started_at)
+       WHERE id = ?`,
+      [owedCount, totalMissCount, mode === 'all' ? startedAt : null, itemId],
     )
 
-    const { listId, mode, startedAt } = session
     const { id } = await transaction.getOne<{ id: number }>(
       `INSERT INTO practice_sessions
          (id, list_id, mode, started_at, last_answered_at, correct_count, wrong_count)

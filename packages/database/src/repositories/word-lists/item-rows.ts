@@ -3,7 +3,7 @@ import { foldForSearch, MAX_LIST_ITEM_COUNT, type Item, type WordPair } from '@t
 import { ItemLimitError } from '../../errors'
 
 export const ITEM_COLUMNS = `id, list_id, sort_order, prompt, answer, prompt_lang, answer_lang,
-  owed_count, total_miss_count, last_answered_at`
+  owed_count, total_miss_count, last_run_started_at`
 
 export interface ItemRow {
   id: number
@@ -15,7 +15,7 @@ export interface ItemRow {
   answer_lang: string | null
   owed_count: number
   total_miss_count: number
-  last_answered_at: number | null
+  last_run_started_at: number | null
 }
 
 export function mapItemRow(row: ItemRow): Item {
@@ -27,7 +27,7 @@ export function mapItemRow(row: ItemRow): Item {
     answer: row.answer,
     owedCount: row.owed_count,
     totalMissCount: row.total_miss_count,
-    lastAnsweredAt: row.last_answered_at,
+    lastRunStartedAt: row.last_run_started_at,
   }
   if (row.prompt_lang !== null && row.answer_lang !== null) {
     item.languagePair = { promptLang: row.prompt_lang, answerLang: row.answer_lang }

@@ -37,7 +37,7 @@ export function addItem(
       'SELECT coalesce(max(sort_order) + 1, 0) AS sortOrder FROM items WHERE list_id = ?',
       [listId],
     )
-    const progress = { owedCount: 0, totalMissCount: 0, lastAnsweredAt: null }
+    const progress = { owedCount: 0, totalMissCount: 0, lastRunStartedAt: null }
     return insertItem(transaction, { ...pair, ...progress, id: null, listId, sortOrder }, now)
   })
 }
@@ -95,7 +95,7 @@ async function insertItem(
       item.languagePair?.answerLang ?? null,
       item.owedCount,
       item.totalMissCount,
-      item.lastAnsweredAt,
+      item.lastRunStartedAt,
       buildSearchText(item),
     ],
   )
