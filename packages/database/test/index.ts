@@ -1,2 +1,3 @@
 export * from './build-word-list'
+export * from './insert-attempt'
 export * from './test-driver'

@@ -1,8 +1,7 @@
-import { toHex } from '@exodus/bytes/hex.js'
-
 import type { DigestSha256 } from '../encoding'
 import type { LanguagePair, WordPair } from '../word-list'
 import { computeChecksum } from './checksum'
+import { createRandomId, type GetRandomBytes } from './random-id'
 import { classTestPayloadSchema, TEST_CODE_LENGTH, type ClassTestSettings } from './schemas'
 import type { ClassTest } from './types'
 
@@ -12,10 +11,9 @@ export interface ClassTestInput extends ClassTestSettings, LanguagePair {
 
 interface CryptoFunctions {
   digestSha256: DigestSha256
-  getRandomBytes: (byteCount: number) => Uint8Array
+  getRandomBytes: GetRandomBytes
 }
 
-const ID_BYTE_COUNT = 16
 // Omits 0, O, 1 and I, which are easily confused. 32 divides 256, so the code has no bias.
 const TEST_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789'
 
@@ -32,7 +30,7 @@ export async function createClassTest(
 ): Promise<ClassTest> {
   const payload = classTestPayloadSchema.parse({
     ...input,
-    id: toHex(getRandomBytes(ID_BYTE_COUNT)),
+    id: createRandomId(getRandomBytes),
     testCode: formatTestCode(getRandomBytes(TEST_CODE_LENGTH)),
   })
   return { ...payload, checksum: await computeChecksum(payload, digestSha256) }

@@ -26,4 +26,5 @@ export interface Deviation {
   occurredAt: number
 }
 
-export type AttemptState = 'ready' | 'running' | 'finished' | 'queued' | 'sent' | 'failed'
+/** An attempt is stored from the moment it starts, so no state precedes `running`. */
+export type AttemptState = 'running' | 'finished' | 'queued' | 'sent' | 'failed'

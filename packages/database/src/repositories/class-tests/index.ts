@@ -1,1 +1,3 @@
-export {}
+export * from './attempts'
+export * from './class-tests'
+export * from './results'
