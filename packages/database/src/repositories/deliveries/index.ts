@@ -1,1 +1,2 @@
-export {}
+export * from './deliveries'
+export * from './refused-logins'
