@@ -2,11 +2,10 @@ import { applyMigrations, getSchemaVersion } from './migrate'
 import type { Database, SqlDriver, SqlExecutor, SqlValue } from './sql'
 import { runInTransaction } from './transaction'
 
-// In WAL mode, synchronous = NORMAL keeps every commit when the process is killed, and needs no
-// fsync for each answer.
+// With synchronous = NORMAL, a power loss could undo the last commits, such as class test answers.
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
-  PRAGMA synchronous = NORMAL;
+  PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
 `
 
