@@ -38,6 +38,8 @@ export default defineConfig({
     // The policy allows neither data: URLs nor the polyfill's fetch().
     assetsInlineLimit: 0,
     modulePreload: { polyfill: false },
+    // exceljs is one prebuilt file of about 930 kB, and is loaded on demand.
+    chunkSizeWarningLimit: 1000,
     rolldownOptions: {
       input: ['.', 'open', 'check', 'gradebook', 'help'].map((path) => `${path}/index.html`),
     },

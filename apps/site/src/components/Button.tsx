@@ -10,7 +10,6 @@ interface ButtonProps {
   icon?: LucideIcon
   /** Renders a link in place of a button. */
   href?: string
-  type?: 'button' | 'submit'
   disabled?: boolean
   onClick?: () => void
   children: ReactNode
@@ -21,7 +20,6 @@ export function Button({
   tone = 'primary',
   icon: Icon,
   href,
-  type = 'button',
   disabled,
   onClick,
   children,
@@ -38,5 +36,5 @@ export function Button({
     ),
   }
   if (href) return <a href={href} {...sharedProps} />
-  return <button type={type} disabled={disabled} {...sharedProps} />
+  return <button type="button" disabled={disabled} {...sharedProps} />
 }

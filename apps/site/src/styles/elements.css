@@ -74,6 +74,18 @@ button {
   cursor: pointer;
 }
 
+del {
+  color: var(--color-error);
+}
+
+ins {
+  padding-inline: 0.15em;
+  border-radius: var(--space-xs);
+  background: var(--color-success);
+  color: var(--color-surface);
+  text-decoration: none;
+}
+
 svg {
   flex: none;
 }

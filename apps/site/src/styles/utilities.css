@@ -17,8 +17,17 @@
   gap: var(--space-sm);
 }
 
+.row > * {
+  min-width: 0;
+}
+
 .space-between {
   justify-content: space-between;
+}
+
+.unstyled-list {
+  padding: 0;
+  list-style: none;
 }
 
 .card {
@@ -34,13 +43,24 @@
   }
 }
 
-.equal-columns {
-  table-layout: fixed;
+.card-grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(17rem, 100%), 1fr));
+  gap: var(--space-md);
 }
 
-.unstyled-list {
-  padding: 0;
-  list-style: none;
+.divided > * + * {
+  margin-top: var(--space-md);
+  padding-top: var(--space-md);
+  border-top: 1px solid var(--color-outline-variant);
+}
+
+.spaced {
+  margin-top: var(--space-lg);
+}
+
+.equal-columns {
+  table-layout: fixed;
 }
 
 .muted,
@@ -49,6 +69,11 @@
 }
 
 .caption {
+  font-size: var(--font-caption);
+}
+
+.error-text {
+  color: var(--color-error);
   font-size: var(--font-caption);
 }
 

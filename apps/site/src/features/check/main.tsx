@@ -1,4 +1,4 @@
-import { PageHeading } from '../../components/PageHeading'
 import { renderPage } from '../../render-page'
+import { CheckPage } from './CheckPage'
 
-renderPage('check', <PageHeading title="Word lists" description="Ready to practise." />)
+renderPage('check', <CheckPage />)

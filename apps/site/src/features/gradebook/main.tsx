@@ -1,4 +1,4 @@
-import { PageHeading } from '../../components/PageHeading'
 import { renderPage } from '../../render-page'
+import { GradebookPage } from './GradebookPage'
 
-renderPage('gradebook', <PageHeading title="Word lists" description="Ready to practise." />)
+renderPage('gradebook', <GradebookPage />)

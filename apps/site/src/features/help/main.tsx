@@ -1,4 +1,4 @@
-import { PageHeading } from '../../components/PageHeading'
 import { renderPage } from '../../render-page'
+import { HelpPage } from './HelpPage'
 
-renderPage('help', <PageHeading title="Word lists" description="Ready to practise." />)
+renderPage('help', <HelpPage />)

@@ -1,4 +1,10 @@
-import { PageHeading } from '../../components/PageHeading'
 import { renderPage } from '../../render-page'
+import { OpenPage } from './OpenPage'
+import { readSharedLink } from './read-shared-link'
 
-renderPage('open', <PageHeading title="Word lists" description="Ready to practise." />)
+// Opening another link in this tab changes only the fragment, which loads no new document.
+window.addEventListener('hashchange', () => location.reload())
+
+void readSharedLink(location.href).then((content) =>
+  renderPage('open', <OpenPage content={content} />),
+)

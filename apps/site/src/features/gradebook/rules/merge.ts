@@ -1,0 +1,77 @@
+import { getOwnResult } from '../../results/own-result'
+import type { ReadableEmail } from '../../results/types'
+import { createGradeScale } from './grade-scale'
+import { gradeTests } from './grade-tests'
+import type { Gradebook, GradebookRow, GradebookTest, Saved } from './types'
+
+function mergeByKey<Value>(
+  values: readonly Value[],
+  getKey: (value: Value) => string,
+  merge: (current: Value, incoming: Value) => Value,
+): Value[] {
+  const valuesByKey = new Map<string, Value>()
+  for (const incoming of values) {
+    const current = valuesByKey.get(getKey(incoming))
+    valuesByKey.set(getKey(incoming), current ? merge(current, incoming) : incoming)
+  }
+  return [...valuesByKey.values()]
+}
+
+/** On equal times `incoming` is the downloaded workbook, possibly edited in a spreadsheet. */
+function pickNewer<Value extends Saved>(current: Value, incoming: Value): Value {
+  return incoming.savedAt > 0 && incoming.savedAt >= current.savedAt ? incoming : current
+}
+
+function mergeRows(current: GradebookRow, incoming: GradebookRow): GradebookRow {
+  // One changed copy flags the attempt, whichever copy was added first.
+  const verdict = current.verdict === 'unchanged' ? incoming.verdict : current.verdict
+  return { ...pickNewer(current, incoming), verdict }
+}
+
+/** Joins the tests that share a test code, and within each the rows that share an id. */
+export function mergeTests(tests: readonly GradebookTest[]): Gradebook {
+  return mergeByKey(
+    tests,
+    (test) => test.testCode,
+    (current, incoming) => ({
+      ...pickNewer(current, incoming),
+      rows: current.rows.concat(incoming.rows),
+    }),
+  ).map((test) => ({ ...test, rows: mergeByKey(test.rows, (row) => row.id, mergeRows) }))
+}
+
+function createRow(email: ReadableEmail): GradebookRow {
+  const result = getOwnResult(email)
+  return {
+    id: result?.attemptId ?? email.fingerprint,
+    verdict: email.verdict,
+    result,
+    studentName: email.studentName,
+    override: '',
+    note: '',
+    savedAt: 0,
+  }
+}
+
+/** A test that is new to `gradebook` starts with the scale of its latest test. */
+export function addEmails(gradebook: Gradebook, emails: readonly ReadableEmail[]): Gradebook {
+  const latestTest = gradeTests(gradebook).findLast((test) => test.referenceResult)
+  const scale = latestTest?.scale ?? createGradeScale('sixBest')
+  return mergeTests([
+    ...gradebook,
+    ...emails.map((email) => ({
+      testCode: email.testCode,
+      scale,
+      rows: [createRow(email)],
+      savedAt: 0,
+    })),
+  ])
+}
+
+export function markSaved(gradebook: Gradebook, savedAt: number): Gradebook {
+  return gradebook.map((test) => ({
+    ...test,
+    savedAt,
+    rows: test.rows.map((row) => ({ ...row, savedAt })),
+  }))
+}
