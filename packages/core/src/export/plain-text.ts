@@ -14,7 +14,10 @@ export function serializePlainText(content: WordListContent): string {
   const rows = content.items.map(({ prompt, answer }) => [prompt, answer])
   const text = Papa.unparse([[content.title], ...rows], CSV_OPTIONS)
   if (importsUnchanged(text, content)) return text
-  return Papa.unparse([[content.title], COLUMN_NAMES, ...rows], { ...CSV_OPTIONS, quotes: true })
+  return Papa.unparse([[content.title, ''], COLUMN_NAMES, ...rows], {
+    ...CSV_OPTIONS,
+    quotes: true,
+  })
 }
 
 function importsUnchanged(text: string, { title, items }: WordListContent): boolean {

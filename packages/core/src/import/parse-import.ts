@@ -11,6 +11,8 @@ import { findRemoteUrl } from './remote-url'
 import { parseText } from './text/parse-text'
 import type { ImportError, ImportInput, ImportResult, TextSource } from './types'
 
+const BINARY_DATA = /\0.?\0/s
+
 /** Reads anything that can be imported. The content decides the format, not the file name. */
 export async function parseImport(
   input: ImportInput,
@@ -60,7 +62,7 @@ function findUnreadableFileError(
 ): ImportError | undefined {
   if (typeof content === 'string') return undefined
   const fileType = detectUnsupportedFileType(content, fileName)
-  if (fileType || text.includes('\0')) {
+  if (fileType || BINARY_DATA.test(text)) {
     return { kind: 'error', code: 'unsupportedFileType', fileType: fileType ?? 'other' }
   }
   if (!encoding && text.includes('\uFFFD')) {

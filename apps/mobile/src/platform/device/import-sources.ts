@@ -9,7 +9,6 @@ import type { ImportSources, ReadableFile, SharedContent } from '../import-sourc
 
 // A document provider's URI ends in a path such as `primary:Download/week 3.txt`.
 const FILE_NAME = /[^/:]+\.[a-z]{2,6}$/i
-const FILE_URI = /^(?:content|file):\/\//
 
 function openFile(uri: string): ReadableFile {
   const file = new File(uri)
@@ -32,7 +31,7 @@ function getSharedContent(): SharedContent | null {
   const [payload] = Platform.OS === 'android' ? getSharedPayloads() : []
   if (!payload) return null
   // The shareType of a text file is 'text' too, so the value tells the two apart.
-  return FILE_URI.test(payload.value)
+  return payload.value.startsWith('content://')
     ? { kind: 'file', file: openFile(payload.value) }
     : { kind: 'text', text: payload.value }
 }

@@ -29,9 +29,11 @@ export function chooseColumns(
   header: Header | undefined,
 ): ColumnChoice {
   const sample = rows.slice(0, SAMPLE_ROW_COUNT)
+  const wordIndexes = candidateIndexes.filter((index) => holdsWords(sample, index))
   const preferences = [
-    header ? findNamedColumns(header, candidateIndexes) : [],
-    candidateIndexes.filter((index) => holdsWords(sample, index)),
+    findNamedColumns(header, wordIndexes),
+    findNamedColumns(header, candidateIndexes),
+    wordIndexes,
     candidateIndexes,
   ]
   const [promptColumnIndex = 0, answerColumnIndex = 1] =
@@ -39,16 +41,20 @@ export function chooseColumns(
   return { promptColumnIndex, answerColumnIndex }
 }
 
-/** Returns the first column of each meaning. */
-function findNamedColumns({ meanings }: Header, candidateIndexes: number[]): number[] {
-  return candidateIndexes.filter(
-    (index) => meanings[index] && meanings.indexOf(meanings[index]) === index,
-  )
+/** Returns the first two columns with different meanings, one named as the answer last. */
+function findNamedColumns(header: Header | undefined, indexes: number[]): number[] {
+  const meanings = header?.meanings ?? []
+  const rankSide = (index: number): number => (meanings[index]?.side === 'answer' ? 1 : 0)
+  return indexes
+    .filter((index) => meanings[index] && meanings.indexOf(meanings[index]) === index)
+    .slice(0, 2)
+    .sort((first, second) => rankSide(first) - rankSide(second))
 }
 
+/** False for row numbers, for sparse notes, and for a category that many rows repeat. */
 function holdsWords(rows: Row[], columnIndex: number): boolean {
   const values = rows.map(({ cells }) => cells[columnIndex]).filter(isFilledCell)
-  return values.filter((value) => !ROW_NUMBER.test(value)).length >= rows.length / 2
+  return new Set(values.filter((value) => !ROW_NUMBER.test(value))).size > rows.length / 3
 }
 
 export function findLanguagePair(header: Header, choice: ColumnChoice): LanguagePair | undefined {

@@ -17,6 +17,7 @@ const DELIMITER_PATTERNS = new Map<string, RegExp>([
   [DELIMITERS.equals, /[=＝]/g],
   // Not the colon of a URL scheme or of a time such as 12:00.
   [DELIMITERS.colon, /(?<!\d):(?!\/\/)|:(?!\d|\/\/)|：/g],
+  ['  ', / {2,}/g],
 ])
 
 const REGEXP_SYNTAX_CHARACTER = /[\\^$.*+?()[\]{}|]/g

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '../../word-list'
 import { TRANSLATED_LANGUAGE_NAMES } from './language-names'
-import type { Row } from './rows'
+import { countFilledCells, type Row } from './rows'
 
 /** What a column name stands for: one side of a pair, or a language. */
 export interface ColumnMeaning {
@@ -24,7 +24,8 @@ const ANSWER_NAMES = `answer answers definition definitions back translation tra
 
 const MAX_NAME_LENGTH = 40
 const PARENTHESIZED_TEXT = /\(.*\)/
-const ACCENT = /[\u0300-\u036F]/g
+// Includes the e that replaces an umlaut, as in `Uebersetzung`.
+const ACCENT = /[\u0300-\u036F]|(?<=[aou])e/g
 const WORD = /[\p{L}\p{M}]+/gu
 
 const MEANINGS_BY_NAME = new Map([
@@ -53,11 +54,21 @@ function findColumnMeaning(name: string): ColumnMeaning | undefined {
   return meanings.find((meaning) => meaning?.languageCode) ?? meanings.at(-1)
 }
 
+function findLanguageCodeMeaning(name: string): ColumnMeaning | undefined {
+  // `No`, in mixed case, names a column of row numbers.
+  const language = LANGUAGES.find(({ code }) => [code, code.toUpperCase()].includes(name.trim()))
+  return language && findColumnMeaning(language.englishName)
+}
+
 export function readHeader(row: Row): Header {
-  return { row, meanings: row.cells.map(findColumnMeaning) }
+  const meanings = row.cells.map((name) => findColumnMeaning(name) ?? findLanguageCodeMeaning(name))
+  return { row, meanings }
 }
 
 /** True if two cells are known names with different meanings. `German;tysk` is a pair. */
 export function isHeaderRow(row: Row): boolean {
-  return new Set(readHeader(row).meanings.filter(Boolean)).size >= 2
+  // Two language codes alone can be a pair of words, such as `es;it`.
+  const meanings =
+    countFilledCells(row) > 2 ? readHeader(row).meanings : row.cells.map(findColumnMeaning)
+  return new Set(meanings.filter(Boolean)).size >= 2
 }
