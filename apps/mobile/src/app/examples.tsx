@@ -1,0 +1,1 @@
+export { ExamplesScreen as default } from '../features/lists/examples/ExamplesScreen'

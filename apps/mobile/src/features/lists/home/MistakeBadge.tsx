@@ -1,0 +1,30 @@
+import type { JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { Text } from '../../../components/Text'
+import { radii, spacing, useColors } from '../../../theme'
+
+export function MistakeBadge({ mistakeCount }: { mistakeCount: number }): JSX.Element {
+  const { t } = useTranslation()
+  const colors = useColors()
+  return (
+    <View style={[styles.badge, { backgroundColor: colors.warningContainer }]}>
+      <Text variant="cardTitle" color="warning">
+        {mistakeCount}
+      </Text>
+      <Text variant="small" color="warning">
+        {t('lists.home.toFix')}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.tile,
+  },
+})
