@@ -1,0 +1,18 @@
+import { test as baseTest, expect } from '@playwright/test'
+
+export { expect }
+
+/** Playwright's `test`, which also fails on any console error or uncaught exception. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const errorMessages = []
+    page.on('pageerror', (error) => errorMessages.push(error.message))
+    page.on('console', (message) => {
+      if (message.type() === 'error') errorMessages.push(message.text())
+    })
+
+    await runTest(page)
+
+    expect(errorMessages).toEqual([])
+  },
+})
