@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js'
+import { isomorphicDecode, legacyHookDecode } from '@exodus/bytes/encoding.js'
 
 import { createExcerpt } from './text/excerpt'
 import type { EncodingSample } from './types'
@@ -41,7 +41,7 @@ export function createEncodingSamples(bytes: Uint8Array): EncodingSample[] {
 function findSampleBytes(bytes: Uint8Array): Uint8Array {
   const firstIndex = bytes.findIndex((byte) => byte > 0x7f)
   const searchBytes = bytes.subarray(Math.max(0, firstIndex - 20), firstIndex + SEARCH_BYTE_COUNT)
-  const [match] = [...String.fromCharCode(...searchBytes).matchAll(SAMPLE)].sort(
+  const [match] = [...isomorphicDecode(searchBytes).matchAll(SAMPLE)].sort(
     (first, second) => countDistinctNonAscii(second[0]) - countDistinctNonAscii(first[0]),
   )
   return match ? searchBytes.subarray(match.index, match.index + match[0].length) : searchBytes

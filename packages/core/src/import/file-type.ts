@@ -1,3 +1,5 @@
+import { isomorphicDecode } from '@exodus/bytes/encoding.js'
+
 import type { UnsupportedFileType } from './types'
 
 const HEAD_BYTE_COUNT = 4096
@@ -27,7 +29,7 @@ export function detectUnsupportedFileType(
   bytes: Uint8Array,
   fileName = '',
 ): UnsupportedFileType | undefined {
-  const head = String.fromCharCode(...bytes.subarray(0, HEAD_BYTE_COUNT))
+  const head = isomorphicDecode(bytes.subarray(0, HEAD_BYTE_COUNT))
   const fileType = findFileType(FILE_SIGNATURES, head)
   if (fileType || !CONTAINER_SIGNATURE.test(head)) return fileType
   return findFileType(CONTAINER_EXTENSIONS, fileName) ?? 'other'

@@ -1,7 +1,8 @@
 // Soft hyphen, zero-width space, word joiner, byte order mark and iOS's dictation placeholder.
 // The zero-width joiner and non-joiner are kept: Persian and Indic scripts need them to render.
 const ZERO_WIDTH_CHARACTERS = /[\u00AD\u200B\u2060\uFEFF\uFFFC]/g
-const WHITESPACE_OR_CONTROL_RUN = /[\s\p{Cc}]+/gu
+// Excludes a single space, so that text which is already clean is not copied.
+const WHITESPACE_OR_CONTROL_RUN = /[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu
 const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\uFFFC]/u
 
 /** Returns the form in which user text is stored: NFC, one line, single spaces, trimmed. */
