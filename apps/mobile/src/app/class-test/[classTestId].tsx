@@ -1,0 +1,1 @@
+export { ClassTestStartScreen as default } from '../../features/class-test/start/ClassTestStartScreen'
