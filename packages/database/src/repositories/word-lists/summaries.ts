@@ -1,6 +1,7 @@
-import type { WordList } from '@tallyword/core'
+import type { Item, WordList } from '@tallyword/core'
 
 import type { SqlExecutor } from '../../sql'
+import { getItems } from './items'
 
 export interface WordListSummary extends WordList {
   itemCount: number
@@ -9,6 +10,11 @@ export interface WordListSummary extends WordList {
   /** The number of correct answers that empty the mistake list. */
   totalOwedCount: number
   lastPractisedAt: number | null
+}
+
+export interface ListWithItems {
+  list: WordListSummary
+  items: Item[]
 }
 
 // Each subquery reads only a covering index, never the rows of its table.
@@ -36,4 +42,12 @@ export function getWordListSummary(
   listId: string,
 ): Promise<WordListSummary | null> {
   return database.getFirst(`${SELECT_SUMMARIES} WHERE list.id = ?`, [listId])
+}
+
+export async function getListWithItems(
+  database: SqlExecutor,
+  listId: string,
+): Promise<ListWithItems | null> {
+  const list = await getWordListSummary(database, listId)
+  return list && { list, items: await getItems(database, listId) }
 }

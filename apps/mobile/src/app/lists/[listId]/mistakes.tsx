@@ -1,0 +1,1 @@
+export { MistakeDrillScreen as default } from '../../../features/practice/MistakeDrillScreen'

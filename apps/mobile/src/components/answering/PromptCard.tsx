@@ -1,0 +1,113 @@
+import type { AnswerHint, LanguagePair } from '@tallyword/core'
+import { fontSizes } from '@tallyword/tokens'
+import { useState, type JSX, type ReactNode } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import Animated, { FadeInRight } from 'react-native-reanimated'
+
+import { useAnnouncement } from '../../hooks/use-announcement'
+import { durationsMs, sizes, spacing, useLayout } from '../../theme'
+import { Card } from '../Card'
+import { Pill } from '../Pill'
+import { Text } from '../Text'
+import { formatHint, formatInstruction } from './format-question'
+import { getPromptFontSize, LINE_HEIGHT_RATIO } from './prompt-font-size'
+
+const TABLET_FONT_SIZE = 56
+/** A lower card puts the pills beside the prompt. */
+const MIN_COLUMN_HEIGHT = 100
+/** A lower card leaves out the instruction. */
+const MIN_INSTRUCTION_HEIGHT = 80
+const INSTRUCTION_HEIGHT = 20
+const PILL_ROW_HEIGHT = 32
+
+const SLIDE_IN = FadeInRight.duration(durationsMs.short)
+
+interface PromptCardProps {
+  /** The content slides in each time this changes, also if the same prompt is asked again. */
+  questionIndex: number
+  prompt: string
+  languagePair: LanguagePair
+  hint: AnswerHint | null
+  /** A further pill, shown with the hint. */
+  children?: ReactNode
+}
+
+/** Fills the free height. A long prompt steps down in size, and scrolls if it still overflows. */
+export function PromptCard({
+  questionIndex,
+  prompt,
+  languagePair,
+  hint,
+  children,
+}: PromptCardProps): JSX.Element {
+  const { isTablet } = useLayout()
+  const { width, height } = useWindowDimensions()
+  const [cardSize, setCardSize] = useState({ width, height })
+  const instruction = formatInstruction(languagePair)
+  const hintText = hint && formatHint(hint)
+  useAnnouncement([prompt, instruction, hintText].filter(Boolean).join('. '))
+
+  const isColumn = cardSize.height >= MIN_COLUMN_HEIGHT
+  const hasInstruction = cardSize.height >= MIN_INSTRUCTION_HEIGHT
+  const reservedHeight =
+    spacing.sm + (hasInstruction ? INSTRUCTION_HEIGHT : 0) + (isColumn ? PILL_ROW_HEIGHT : 0)
+  const fontSize = getPromptFontSize(
+    prompt,
+    { width: cardSize.width - 2 * spacing.lg, height: cardSize.height - reservedHeight },
+    isTablet ? TABLET_FONT_SIZE : fontSizes.prompt,
+  )
+  return (
+    <View style={styles.container} onLayout={(event) => setCardSize(event.nativeEvent.layout)}>
+      <Card style={styles.card}>
+        <ScrollView
+          key={questionIndex}
+          keyboardShouldPersistTaps="always"
+          persistentScrollbar
+          contentContainerStyle={styles.scrollContent}
+        >
+          <Animated.View entering={SLIDE_IN} style={styles.question}>
+            {hasInstruction && (
+              <Text variant="label" isCentered maxFontSizeMultiplier={1.4}>
+                {instruction}
+              </Text>
+            )}
+            <View style={isColumn ? styles.question : styles.row}>
+              <Text
+                role="heading"
+                variant="prompt"
+                isCentered
+                style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
+              >
+                {prompt}
+              </Text>
+              <View style={styles.row}>
+                {hintText !== null && <Pill tone="primary" label={hintText} />}
+                {children}
+              </View>
+            </View>
+          </Animated.View>
+        </ScrollView>
+      </Card>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, minHeight: sizes.touchTarget },
+  card: { flex: 1, padding: 0, overflow: 'hidden' },
+  scrollContent: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  question: { gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+})

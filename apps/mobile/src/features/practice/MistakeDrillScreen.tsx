@@ -1,0 +1,7 @@
+import type { JSX } from 'react'
+
+import { RunLoader } from './RunLoader'
+
+export function MistakeDrillScreen(): JSX.Element {
+  return <RunLoader mode="mistakes" />
+}

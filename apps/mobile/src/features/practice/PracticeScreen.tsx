@@ -1,0 +1,7 @@
+import type { JSX } from 'react'
+
+import { RunLoader } from './RunLoader'
+
+export function PracticeScreen(): JSX.Element {
+  return <RunLoader mode="all" />
+}
