@@ -25,6 +25,7 @@ interface AnswerControlsProps {
   submitLabel: string
   /** Stores the answer, which is empty for "Don't know". If it rejects, the text is kept. */
   onAnswer: (givenAnswer: string) => Promise<unknown>
+  initialText?: string
   onChangeText?: (text: string) => void
   isContextMenuHidden?: boolean
   /** Covers the input, which stays mounted and focused so that the keyboard stays open. */
@@ -35,13 +36,14 @@ interface AnswerControlsProps {
 export function AnswerControls({
   submitLabel,
   onAnswer,
+  initialText = '',
   onChangeText,
   isContextMenuHidden,
   overlay,
 }: AnswerControlsProps): JSX.Element {
   const { t } = useTranslation()
   const inputRef = useRef<TextInput>(null)
-  const [text, setText] = useState('')
+  const [text, setText] = useState(initialText)
   const [errorMessage, setErrorMessage] = useState<string>()
   const { runAction, isTapBlocked } = useSubmitGuard()
   useFocusEffect(useCallback(() => inputRef.current?.focus(), []))
