@@ -7,6 +7,7 @@ import { createResultMailer } from './stand-ins/result-mailer'
 import { secureStorage } from './stand-ins/secure-storage'
 import { siteAddresses } from './stand-ins/site-addresses'
 import { openSqlDriver } from './stand-ins/sql-driver'
+import { addTestAccount } from './test-account'
 
 export const devDependencies: AppDependencies = {
   openSqlDriver,
@@ -20,7 +21,7 @@ export const devDependencies: AppDependencies = {
   guidedMode,
   importSources,
   mailComposer,
-  secureStorage,
+  secureStorage: addTestAccount(secureStorage),
   sharing,
   siteAddresses,
 }

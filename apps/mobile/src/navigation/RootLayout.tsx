@@ -1,5 +1,6 @@
 import type { JSX } from 'react'
 
+import { ResultQueueWorker } from '../features/submission/ResultQueueWorker'
 import { RootNavigator } from './RootNavigator'
 
 /** The navigator, beside the background jobs, which render nothing. */
@@ -7,6 +8,7 @@ export function RootLayout(): JSX.Element {
   return (
     <>
       <RootNavigator />
+      <ResultQueueWorker />
     </>
   )
 }

@@ -1,0 +1,1 @@
+export { ResultsQueueScreen as default } from '../features/submission/queue/ResultsQueueScreen'

@@ -1,0 +1,1 @@
+export { SendingAccountScreen as default } from '../features/submission/account/SendingAccountScreen'

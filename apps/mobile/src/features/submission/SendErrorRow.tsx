@@ -1,0 +1,36 @@
+import type { DeliveryErrorCode, DeliveryStatus } from '@tallyword/core'
+import Send from 'lucide-react-native/icons/send'
+import type { JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { RowContent } from '../../components/RowContent'
+import { RowButton } from './RowButton'
+import { useRetryCountdown } from './use-retry-countdown'
+
+interface SendErrorRowProps {
+  status: DeliveryStatus
+  errorCode: DeliveryErrorCode
+  onRetry: () => void
+}
+
+export function SendErrorRow({ status, errorCode, onRetry }: SendErrorRowProps): JSX.Element {
+  const { t } = useTranslation()
+  const countdown = useRetryCountdown(status)
+  const hasFailed = status.state === 'failed'
+  const retryDescription = hasFailed ? t('submission.status.failed') : countdown
+  const isAccountError = errorCode === 'noAccount' || errorCode === 'loginRefused'
+
+  return (
+    <RowContent
+      icon={Send}
+      tone={hasFailed ? 'error' : 'warning'}
+      title={t(`submission.cause.${errorCode}`)}
+      description={isAccountError ? t(`submission.status.${errorCode}`) : retryDescription}
+      trailing={
+        errorCode !== 'noAccount' && (
+          <RowButton label={t('submission.status.tryNow')} onPress={onRetry} />
+        )
+      }
+    />
+  )
+}

@@ -1,0 +1,41 @@
+import { createFileName } from '@tallyword/core'
+import { useMutation, useQuery } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+
+import type { QueueEntry } from './queue/result-queue'
+import { loadResultDraft } from './queue/send-email'
+import { useSendContext } from './queue/use-result-queue'
+
+interface HandOver {
+  hasMailApp: boolean
+  openMailApp: () => void
+  shareResultFile: () => void
+}
+
+/** Passes a result to another app. `onReturn` says nothing about whether that app sent it. */
+export function useHandOver(entry: QueueEntry, onReturn: () => void): HandOver {
+  const { t } = useTranslation()
+  const context = useSendContext()
+  const { mailComposer, sharing } = context
+
+  const { data: hasMailApp = false } = useQuery({
+    queryKey: ['hasMailApp'],
+    queryFn: () => mailComposer.isAvailable(),
+  })
+  const { mutate: openMailApp } = useMutation({
+    mutationFn: async () => mailComposer.composeMail(await loadResultDraft(context, entry)),
+    onSuccess: onReturn,
+    meta: { errorMessage: t('submission.handOver.mailError') },
+  })
+  const { mutate: shareResultFile } = useMutation({
+    mutationFn: async () => {
+      const { subject, body } = await loadResultDraft(context, entry)
+      const fileName = createFileName(subject, 'txt')
+      await sharing.shareFile({ fileName, mimeType: 'text/plain', text: body })
+    },
+    onSuccess: onReturn,
+    meta: { errorMessage: t('common.shareError') },
+  })
+
+  return { hasMailApp, openMailApp, shareResultFile }
+}
