@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native'
 import { ConfirmDialog } from '../../../components/ConfirmDialog'
 import { formatLanguagePair } from '../../../i18n/format'
 import { useToast } from '../../../providers/ToastProvider'
+import { ExportSheet } from '../../export/ExportSheet'
 import { useWordListMutation } from '../queries'
 import { ToolbarButton } from './ToolbarButton'
 
@@ -59,6 +60,11 @@ export function ListToolbar({ list, onDelete }: ListToolbarProps): JSX.Element {
         icon={Trash}
         label={t('common.delete')}
         onPress={() => setVisibleOverlay('delete')}
+      />
+      <ExportSheet
+        listId={list.id}
+        isVisible={visibleOverlay === 'export'}
+        onDismiss={() => setVisibleOverlay(null)}
       />
       <ConfirmDialog
         isVisible={visibleOverlay === 'delete'}
