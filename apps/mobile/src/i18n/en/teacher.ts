@@ -1,1 +1,68 @@
-export const teacher = {} as const
+export const teacher = {
+  noLists: {
+    title: 'Start with a word list',
+    message:
+      'Any list with words in it can become a class test. Students take it on a locked device, and their results arrive by e-mail.',
+    import: 'Import',
+  },
+  form: {
+    chooseList: 'Choose a list',
+    listLabel: 'List to test: {{title}}, {{description}}',
+    nameLabel: 'Test name',
+    namePlaceholder: 'For example, Week 12',
+    nameEmpty: 'Give the test a name.',
+    emailLabel: 'Send results to',
+    emailPlaceholder: 'Your e-mail address',
+    emailEmpty: 'Enter the address that should get the results.',
+    emailInvalid: 'Enter one e-mail address, such as name@school.example.',
+    timeLimit: 'Time limit',
+    timeLimitRange: '{{min}} to {{max}} minutes',
+    minutes: 'Minutes',
+    minutesInvalid: 'Enter a whole number from {{min}} to {{max}}.',
+    shuffle: 'Shuffle words',
+    shuffleDescription: 'A different order for each student',
+    create: 'Create class test',
+    created: 'Class test created. Send it when the lesson starts.',
+  },
+  marking: {
+    title: 'Marking',
+    explanation:
+      'For this test only. Every student is marked by these rules, whatever their own settings say.',
+    ignoreCase: 'case',
+    ignoreAccents: 'accents',
+    trimPunctuation: 'punctuation',
+    ignoresNone: 'Answers must match exactly',
+    ignoresOne: 'Ignores {{lastName}}',
+    ignoresSeveral: 'Ignores {{otherNames}} and {{lastName}}',
+  },
+  multiPart: {
+    title_one: '{{count, number}} answer must be typed in full',
+    title_other: '{{count, number}} answers must be typed in full',
+    message: 'A student who types only one part is marked wrong.',
+    answer: '“{{answer}}”',
+    more: 'and {{count, number}} more',
+    editList: 'Edit the list',
+  },
+  createdTests: {
+    section: 'Your class tests',
+    timeLimit: '{{count, number}} min',
+    recipient: 'Results go to {{teacherEmail}}',
+    shareFile: 'Share as a file',
+    shareFileDescription: 'For e-mail and classroom platforms',
+    shareLink: 'Share as a link',
+    shareLinkDescription: 'Students tap it to open the test',
+    delete: 'Delete test',
+    deleteTitle: 'Delete “{{name}}”?',
+    deleteMessage:
+      'You will not be able to share it again. Students who have it can still take it, and their results still reach you.',
+  },
+  links: {
+    section: 'On the web page',
+    classroomHelp: {
+      title: 'Classroom help',
+      description: 'Set up the tablets before a first test',
+    },
+    gradebook: { title: 'Gradebook', description: 'Turn result e-mails into a spreadsheet' },
+    checker: { title: 'Result checker', description: 'See whether a result has been altered' },
+  },
+} as const

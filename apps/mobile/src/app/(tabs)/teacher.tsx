@@ -1,0 +1,1 @@
+export { TeacherScreen as default } from '../../features/teacher/TeacherScreen'

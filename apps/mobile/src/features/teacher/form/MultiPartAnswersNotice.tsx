@@ -1,0 +1,51 @@
+import { findMultiPartAnswers } from '@tallyword/core'
+import { router } from 'expo-router'
+import { useMemo, type JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { Button } from '../../../components/Button'
+import { Notice } from '../../../components/Notice'
+import { Text } from '../../../components/Text'
+import { spacing } from '../../../theme'
+import { useListWithItems } from '../../lists/queries'
+
+const MAX_VISIBLE_ANSWER_COUNT = 3
+
+export function MultiPartAnswersNotice({ listId }: { listId: string }): JSX.Element | null {
+  const { t } = useTranslation()
+  const { data } = useListWithItems(listId)
+  const items = useMemo(() => findMultiPartAnswers(data?.items ?? []), [data])
+  const hiddenCount = items.length - MAX_VISIBLE_ANSWER_COUNT
+
+  if (items.length === 0) return null
+  return (
+    <Notice
+      tone="warning"
+      title={t('teacher.multiPart.title', { count: items.length })}
+      message={t('teacher.multiPart.message')}
+    >
+      {items.slice(0, MAX_VISIBLE_ANSWER_COUNT).map(({ id, answer }) => (
+        <Text key={id} variant="captionStrong" numberOfLines={2}>
+          {t('teacher.multiPart.answer', { answer })}
+        </Text>
+      ))}
+      {hiddenCount > 0 && (
+        <Text variant="caption" color="onSurface">
+          {t('teacher.multiPart.more', { count: hiddenCount })}
+        </Text>
+      )}
+      <Button
+        variant="text"
+        label={t('teacher.multiPart.editList')}
+        onPress={() => router.navigate(`/lists/${listId}`)}
+        style={styles.button}
+      />
+    </Notice>
+  )
+}
+
+const styles = StyleSheet.create({
+  // The margins cancel the button's padding, so that its label lines up with the text.
+  button: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
+})
