@@ -2,6 +2,7 @@ import { getStringAsync } from 'expo-clipboard'
 import { getDocumentAsync } from 'expo-document-picker'
 import { router } from 'expo-router'
 
+import { redirectSystemPath } from '../../src/features/import/incoming-url'
 import type { ImportSources, ReadableFile, SharedContent } from '../../src/platform/import-sources'
 import type { OutboxEntry } from './outbox'
 
@@ -13,7 +14,8 @@ function openFile(uri: string, fileName?: string): ReadableFile {
     fileName,
     readBytes: async (maxByteCount) => {
       const response = await fetch(uri)
-      return new Uint8Array(await response.arrayBuffer()).subarray(0, maxByteCount)
+      const bytes = new Uint8Array(await response.arrayBuffer())
+      return bytes.length > maxByteCount ? null : bytes
     },
   }
 }
@@ -35,5 +37,5 @@ export const importSources: ImportSources = {
 /** Hands an outbox entry back to the app, as another app's share sheet would. */
 export function openEntryInApp({ text }: OutboxEntry): void {
   sharedContent = { kind: 'text', text }
-  router.push('/import')
+  router.navigate(redirectSystemPath({ path: 'tallyword://expo-sharing' }))
 }

@@ -8,3 +8,12 @@ export function createFakeImportSources() {
     fetchUrl: jest.fn(),
   }
 }
+
+/** `content` is text or bytes. */
+export function createFakeFile(content, fileName?) {
+  const bytes = new Uint8Array(Buffer.from(content))
+  return {
+    fileName,
+    readBytes: async (maxByteCount) => (bytes.length > maxByteCount ? null : bytes),
+  }
+}

@@ -87,5 +87,7 @@ function parsePairsOrUrl(source: TextSource): ImportResult {
   if (result.kind === 'error') return result
   const url = findRemoteUrl(source.text, result)
   if (url) return { kind: 'remoteUrl', url }
-  return result.items.length > 0 ? result : { kind: 'error', code: 'noWordsFound', source }
+  if (result.items.length > 0) return result
+  const wordList = result.skippedLines.length > 0 ? result : undefined
+  return { kind: 'error', code: 'noWordsFound', wordList }
 }

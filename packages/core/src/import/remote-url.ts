@@ -10,7 +10,7 @@ const PROSE_DELIMITERS: string[] = [DELIMITERS.comma, DELIMITERS.colon]
 /** Returns the https address in `text`, unless `wordList` (its pairs) is the likelier reading. */
 export function findRemoteUrl(text: string, wordList: ImportedWordList): string | undefined {
   const [match] = text.includes('://') ? text.matchAll(HTTPS_URL) : []
-  return match && isMessage(wordList) ? match[0] : undefined
+  return match && isMessage(wordList) && URL.canParse(match[0]) ? match[0] : undefined
 }
 
 /** In a message, punctuation makes a few accidental pairs: `Best wishes, Anna`. */

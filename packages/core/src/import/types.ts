@@ -72,7 +72,8 @@ export type UnsupportedFileType =
 
 export type ImportError = { kind: 'error' } & (
   | { code: 'damagedClassTest' | 'damagedListFile' | 'incompleteLink' | 'unsupportedVersion' }
-  | { code: 'noWordsFound'; source?: TextSource }
+  // `wordList` is set if the text has lines that another delimiter might split.
+  | { code: 'noWordsFound'; wordList?: ImportedWordList }
   | { code: 'tooLarge'; limit: 'byteCount' | 'itemCount' }
   | { code: 'unknownEncoding'; samples: EncodingSample[] }
   | { code: 'unsupportedFileType'; fileType: UnsupportedFileType }

@@ -6,14 +6,12 @@ import { fetch } from 'expo/fetch'
 import { Platform } from 'react-native'
 
 import type { ImportSources, ReadableFile, SharedContent } from '../import-sources'
-
-// A document provider's URI ends in a path such as `primary:Download/week 3.txt`.
-const FILE_NAME = /[^/:]+\.[a-z]{2,6}$/i
+import { getFileNameFromUri } from '../uri-file-name'
 
 function openFile(uri: string): ReadableFile {
   const file = new File(uri)
   return {
-    fileName: FILE_NAME.exec(file.name)?.[0],
+    fileName: getFileNameFromUri(uri),
     // A file handle could read a part, but Android opens none for a mail attachment's URI.
     readBytes: async (maxByteCount) => (file.size > maxByteCount ? null : file.bytes()),
   }

@@ -1,0 +1,67 @@
+import type { JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
+
+import { Section } from '../../../components/Section'
+import { Text } from '../../../components/Text'
+import { radii, sizes, spacing, useColors } from '../../../theme'
+
+interface ChipGroupProps<Value> {
+  label: string
+  options: { value: Value; label: string }[]
+  value: Value
+  onChange: (value: Value) => void
+}
+
+export function ChipGroup<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipGroupProps<Value>): JSX.Element {
+  const colors = useColors()
+
+  return (
+    <Section title={label}>
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
+        {options.map((option) => {
+          const isChecked = option.value === value
+          const backgroundColor = isChecked ? colors.primary : colors.surfaceVariant
+          return (
+            <TouchableRipple
+              key={option.value}
+              borderless
+              role="radio"
+              aria-label={`${label}: ${option.label}`}
+              aria-checked={isChecked}
+              onPress={() => onChange(option.value)}
+              style={[styles.chip, { backgroundColor }]}
+            >
+              <Text
+                variant="captionStrong"
+                color={isChecked ? 'onPrimary' : 'onSurface'}
+                numberOfLines={1}
+              >
+                {option.label}
+              </Text>
+            </TouchableRipple>
+          )
+        })}
+      </View>
+    </Section>
+  )
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chip: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.tile,
+  },
+})

@@ -1,0 +1,32 @@
+import type { TextDetails } from '@tallyword/core'
+import type { JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Notice } from '../../../components/Notice'
+
+export function OmissionNotices({ details }: { details: TextDetails }): JSX.Element {
+  const { t } = useTranslation()
+  const { layout, columns, headerNames } = details
+  const unusedColumns = columns.filter(
+    ({ index }) => index !== layout.promptColumnIndex && index !== layout.answerColumnIndex,
+  )
+
+  return (
+    <>
+      {headerNames.length > 0 && (
+        <Notice
+          tone="neutral"
+          title={t('import.preview.headerLeftOut')}
+          message={headerNames.join(' · ')}
+        />
+      )}
+      {unusedColumns.length > 0 && (
+        <Notice
+          tone="neutral"
+          title={t('import.preview.columnsLeftOut', { count: unusedColumns.length })}
+          message={unusedColumns.map(({ label }) => label).join(' · ')}
+        />
+      )}
+    </>
+  )
+}
