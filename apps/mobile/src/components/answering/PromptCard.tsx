@@ -14,7 +14,7 @@ import { getPromptFontSize, LINE_HEIGHT_RATIO } from './prompt-font-size'
 
 const TABLET_FONT_SIZE = 56
 /** A lower card puts the pills beside the prompt. */
-const MIN_COLUMN_HEIGHT = 100
+const MIN_COLUMN_HEIGHT = 120
 /** A lower card leaves out the instruction. */
 const MIN_INSTRUCTION_HEIGHT = 80
 const INSTRUCTION_HEIGHT = 20
@@ -51,10 +51,11 @@ export function PromptCard({
   const hasInstruction = cardSize.height >= MIN_INSTRUCTION_HEIGHT
   const reservedHeight =
     spacing.sm + (hasInstruction ? INSTRUCTION_HEIGHT : 0) + (isColumn ? PILL_ROW_HEIGHT : 0)
+  const columnFontSize = isTablet ? TABLET_FONT_SIZE : fontSizes.prompt
   const fontSize = getPromptFontSize(
     prompt,
     { width: cardSize.width - 2 * spacing.lg, height: cardSize.height - reservedHeight },
-    isTablet ? TABLET_FONT_SIZE : fontSizes.prompt,
+    isColumn ? columnFontSize : fontSizes.title,
   )
   return (
     <View style={styles.container} onLayout={(event) => setCardSize(event.nativeEvent.layout)}>
