@@ -16,7 +16,7 @@ interface LanguageOptionsProps {
 export function LanguageOptions({ selectedCode, onSelect }: LanguageOptionsProps): JSX.Element {
   const { t } = useTranslation()
   const [searchText, setSearchText] = useState('')
-  const foldedSearchText = foldForSearch(searchText)
+  const foldedSearchText = foldForSearch(searchText.trim())
   const languages = LANGUAGES.filter(({ englishName, nativeName }) =>
     foldForSearch(`${englishName} ${nativeName}`).includes(foldedSearchText),
   )

@@ -12,13 +12,13 @@ import {
 } from '@tallyword/database'
 import {
   keepPreviousData,
-  useMutation,
   useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query'
 
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation'
 import { useDependencies } from '../../platform/dependencies'
 import { useDatabase } from '../../providers/database-context'
 
@@ -99,7 +99,7 @@ export function useWordListMutation<Input, Result>(
   const database = useDatabase()
   const { clock } = useDependencies()
   const queryClient = useQueryClient()
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (input) => writeChange(database, input, clock.getWallTimeMs()),
     onSuccess: () => {
       void queryClient.invalidateQueries({ queryKey: WORD_LISTS_KEY })

@@ -14,6 +14,8 @@ import { Text } from '../../../components/Text'
 import { spacing } from '../../../theme'
 import { ListToolbar } from './ListToolbar'
 
+const MAX_LARGE_TITLE_LENGTH = 36
+
 interface ListSummaryProps {
   list: WordListSummary
   onDelete: () => void
@@ -26,7 +28,11 @@ export function ListSummary({ list, onDelete }: ListSummaryProps): JSX.Element {
   return (
     <View style={styles.summary}>
       <View style={styles.heading}>
-        <Text role="heading" variant="title" style={styles.title}>
+        <Text
+          role="heading"
+          variant={list.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          style={styles.title}
+        >
           {list.title}
         </Text>
         <LanguagePairPill languagePair={list} format="name" />

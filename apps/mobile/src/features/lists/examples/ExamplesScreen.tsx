@@ -25,7 +25,7 @@ export function ExamplesScreen(): JSX.Element {
 
   function addExamples(examples: WordListContent[], onSuccess?: () => void): void {
     // Until the lists are refetched, an example that was just added still shows its Add button.
-    if (creation.isPending || listsQuery.isFetching) return
+    if (listsQuery.isFetching) return
     creation.mutate(
       examples.map((example) => ({ ...example, source: 'example' })),
       { onSuccess },

@@ -1,9 +1,9 @@
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import Svg, { G, Rect, Text } from 'react-native-svg'
 
-import { fontFamilies, radii, useColors } from '../../../theme'
+import { fontFamilies, radii, useColors, useLayout } from '../../../theme'
 
 const WIDTH = 250
 const HEIGHT = 180
@@ -13,10 +13,10 @@ const WORD_STYLE = { fontFamily: fontFamilies.strong, fontSize: 26, textAnchor: 
 export function FlashcardIllustration(): JSX.Element {
   const { t } = useTranslation()
   const colors = useColors()
-  const height = useWindowDimensions().height * 0.22
+  const scale = useLayout().isNarrow ? 0.45 : 1
   return (
     <View aria-hidden>
-      <Svg width={(height * WIDTH) / HEIGHT} height={height} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <G transform="translate(78 50) rotate(8)">
           <Rect {...CARD_SHAPE} fill={colors.warningContainer} />
           <Text {...WORD_STYLE} x={108} y={82} fill={colors.warning}>

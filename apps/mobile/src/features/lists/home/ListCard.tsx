@@ -1,10 +1,8 @@
-import Check from 'lucide-react-native/icons/check'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { Card } from '../../../components/Card'
-import { Pill } from '../../../components/Pill'
 import { formatListDescription } from '../../../i18n/format'
 import { ListHeading } from '../ListHeading'
 import { MatchPreview } from './MatchPreview'
@@ -17,10 +15,10 @@ export function ListCard({
   onPress,
 }: ListEntry & { onPress: () => void }): JSX.Element {
   const { t } = useTranslation()
-  const hasMistakes = list.mistakeCount > 0
-  const mistakeText = hasMistakes
-    ? t('lists.home.mistakeCount', { count: list.mistakeCount })
-    : t('lists.home.noMistakes')
+  const mistakeText =
+    list.mistakeCount > 0
+      ? t('lists.home.mistakeCount', { count: list.mistakeCount })
+      : t('lists.home.noMistakes')
   return (
     <Card
       accessibilityLabel={`${list.title}, ${formatListDescription(list, list.itemCount)}, ${mistakeText}`}
@@ -28,10 +26,7 @@ export function ListCard({
       style={styles.card}
     >
       <ListHeading list={list} itemCount={list.itemCount}>
-        {hasMistakes && <MistakeBadge mistakeCount={list.mistakeCount} />}
-        {!hasMistakes && list.itemCount > 0 && (
-          <Pill tone="success" icon={Check} label={mistakeText} />
-        )}
+        {list.itemCount > 0 && <MistakeBadge mistakeCount={list.mistakeCount} />}
       </ListHeading>
       {match && <MatchPreview match={match} />}
     </Card>

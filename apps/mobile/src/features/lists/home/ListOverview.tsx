@@ -26,6 +26,7 @@ export function ListOverview({ header, lists }: ListOverviewProps): JSX.Element 
   const { t } = useTranslation()
   const { isTablet, columnPadding } = useLayout()
   const { searchText, setSearchText, isFiltered, entries } = useListSearch(lists)
+  const columnCount = isTablet ? 2 : 1
 
   function openList({ list, match }: ListEntry): void {
     router.navigate({
@@ -44,8 +45,10 @@ export function ListOverview({ header, lists }: ListOverviewProps): JSX.Element 
         />
       </View>
       <FlashList
+        // FlashList keeps its row heights when numColumns changes, so it is remounted.
+        key={columnCount}
         data={entries}
-        numColumns={isTablet ? 2 : 1}
+        numColumns={columnCount}
         keyExtractor={({ list }) => list.id}
         renderItem={({ item: entry }) => (
           <View style={styles.cell}>

@@ -1,11 +1,13 @@
 import type { JSX } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import { Card } from '../../../components/Card'
 import type { IconComponent } from '../../../components/icon-component'
 import { IconTile } from '../../../components/IconTile'
 import { Text } from '../../../components/Text'
 import { spacing, type Tone } from '../../../theme'
+
+const MIN_CARD_WIDTH = 88
 
 interface ShortcutCardProps {
   icon: IconComponent
@@ -23,13 +25,14 @@ export function ShortcutCard({
   disabledReason,
   onPress,
 }: ShortcutCardProps): JSX.Element {
+  const { fontScale } = useWindowDimensions()
   const isDisabled = disabledReason !== undefined
   return (
     <Card
       accessibilityLabel={isDisabled ? `${label}, ${disabledReason}` : label}
       isDisabled={isDisabled}
       onPress={onPress}
-      style={styles.card}
+      style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
     >
       <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />
       <Text
@@ -51,7 +54,6 @@ export function ShortcutCard({
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    minWidth: '30%',
     alignItems: 'center',
     gap: 0,
     paddingHorizontal: spacing.xs,

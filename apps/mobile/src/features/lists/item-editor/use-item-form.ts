@@ -43,8 +43,8 @@ export function useItemForm<Result>(
   }
 
   function savePair(onSuccess: () => void): void {
-    // A second tap can arrive during the save, or while the editor slides away.
-    if (saveMutation.isPending || !isFocused) return
+    // A second tap can arrive while the editor slides away.
+    if (!isFocused) return
     // After "Save & next" the fields are empty, and there is nothing more to save.
     if (saveMutation.isSuccess && !isDirty) onSuccess()
     else void form.handleSubmit((pair) => saveMutation.mutate(pair, { onSuccess }))()

@@ -51,7 +51,7 @@ export function ListForm<Result>({
   }
 
   function saveDetails(details: WordListDetails): void {
-    if (saveMutation.isPending || saveMutation.isSuccess) return
+    if (saveMutation.isSuccess) return
     saveMutation.mutate(details, {
       onSuccess: (result) => {
         saveDefaultLanguagePair(details)
