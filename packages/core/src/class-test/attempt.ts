@@ -1,4 +1,5 @@
 import { shuffleArray, type GetRandom } from '../practice'
+import { isBlankText, type WordPair } from '../word-list'
 import {
   advanceTimer,
   advanceTimerAfterRelaunch,
@@ -64,6 +65,21 @@ export function getTimeLimitMs(classTest: ClassTest): number {
 /** Returns 0 once the time is up, and Infinity if the test has no time limit. */
 export function getRemainingMs(attempt: Attempt): number {
   return Math.max(0, getTimeLimitMs(attempt.classTest) - attempt.timer.elapsedMs)
+}
+
+/** Returns undefined once every item is answered. */
+export function getCurrentItem({
+  classTest,
+  itemOrder,
+  givenAnswers,
+}: Attempt): WordPair | undefined {
+  const itemIndex = itemOrder[givenAnswers.length]
+  return itemIndex === undefined ? undefined : classTest.items[itemIndex]
+}
+
+/** The current item counts as answered if it has a draft. */
+export function countUnansweredItems({ itemOrder, givenAnswers, draftAnswer }: Attempt): number {
+  return itemOrder.length - givenAnswers.length - (isBlankText(draftAnswer) ? 0 : 1)
 }
 
 export function recordAttemptAnswer(attempt: Attempt, givenAnswer: string): Attempt {

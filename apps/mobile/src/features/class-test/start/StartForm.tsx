@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next'
 
 import { Button } from '../../../components/Button'
 import { FormTextField } from '../../../components/FormTextField'
+import { Notice } from '../../../components/Notice'
 import { ScreenHeader } from '../../../components/ScreenHeader'
 import { ScrollScreen } from '../../../components/ScrollScreen'
 import { VERBATIM_INPUT_PROPS } from '../../../components/TextField'
 import { useIsLockActive } from '../../../hooks/use-is-lock-active'
+import { useSendingAccount } from '../../submission/queries'
 import { DeviationNote } from './DeviationNote'
 import { LockCard } from './LockCard'
 import { TestDetailsCard } from './TestDetailsCard'
@@ -16,6 +18,7 @@ import { useStartForm } from './use-start-form'
 export function StartForm({ classTest }: { classTest: ClassTest }): JSX.Element {
   const { t } = useTranslation()
   const isLockActive = useIsLockActive()
+  const isAccountMissing = useSendingAccount().data === null
   const { control, isStarting, submitForm } = useStartForm(classTest)
   return (
     <ScrollScreen
@@ -44,6 +47,13 @@ export function StartForm({ classTest }: { classTest: ClassTest }): JSX.Element 
         }}
       />
       {isLockActive !== undefined && <LockCard isLockActive={isLockActive} />}
+      {isAccountMissing && (
+        <Notice
+          tone="primary"
+          title={t('classTest.start.noAccountTitle')}
+          message={t('classTest.start.noAccountMessage')}
+        />
+      )}
       <DeviationNote />
     </ScrollScreen>
   )

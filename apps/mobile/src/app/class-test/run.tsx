@@ -1,0 +1,1 @@
+export { ClassTestRunScreen as default } from '../../features/class-test/run/ClassTestRunScreen'
