@@ -4,6 +4,10 @@ import { runJsonCommand } from './test/app-cli'
 const config = runJsonCommand('expo config --type introspect')
 const { android, ios } = config._internal.modResults
 
+test('disables the sitemap route, which a link could open during a class test', () => {
+  expect(config.extra.router.sitemap).toBe(false)
+})
+
 describe('AndroidManifest.xml', () => {
   const { manifest } = android.manifest
   const [application] = manifest.application
