@@ -1,9 +1,4 @@
-import {
-  createListLink,
-  isLinkSendable,
-  serializePlainText,
-  type WordListContent,
-} from '@tallyword/core'
+import { serializePlainText, type WordListContent } from '@tallyword/core'
 import FileText from 'lucide-react-native/icons/file-text'
 import Globe from 'lucide-react-native/icons/globe'
 import Layers from 'lucide-react-native/icons/layers'
@@ -17,9 +12,7 @@ import { useShareSheet } from '../../hooks/use-share-sheet'
 import { useDependencies } from '../../platform/dependencies'
 import { createSharedFile } from '../../platform/shared-file'
 import { createListFile } from './list-file'
-
-// Android passes a shared message through a 1 MB buffer, as several UTF-16 copies.
-const MAX_MESSAGE_LENGTH = 60_000
+import { createSendableLink, exceedsMessageLimit } from './size-limits'
 
 interface ExportOptionsProps {
   content: WordListContent
@@ -36,9 +29,8 @@ export function ExportOptions({
   const { t } = useTranslation()
   const { siteUrl } = useDependencies().siteAddresses
   const { shareText, shareFile } = useShareSheet()
-  const link = useMemo(() => createListLink(content, siteUrl), [content, siteUrl])
-  const isLinkTooLong = !isLinkSendable(link)
-  const isMessageTooLong = countCharacters(content) > MAX_MESSAGE_LENGTH
+  const link = useMemo(() => createSendableLink(content, siteUrl), [content, siteUrl])
+  const isMessageTooLong = exceedsMessageLimit(content)
 
   function selectOption(runAction: () => void): void {
     onSelect()
@@ -75,9 +67,9 @@ export function ExportOptions({
         icon={Link}
         tone="success"
         title={t('export.link.title')}
-        description={t(`export.link.${isLinkTooLong ? 'tooLong' : 'description'}`)}
-        isDisabled={isLinkTooLong}
-        onPress={() => selectOption(() => shareText(link))}
+        description={t(`export.link.${link ? 'description' : 'tooLong'}`)}
+        isDisabled={!link}
+        onPress={() => link && selectOption(() => shareText(link))}
       />
       <ActionRow
         icon={Globe}
@@ -88,8 +80,4 @@ export function ExportOptions({
       />
     </>
   )
-}
-
-function countCharacters({ items }: WordListContent): number {
-  return items.reduce((count, { prompt, answer }) => count + prompt.length + answer.length, 0)
 }

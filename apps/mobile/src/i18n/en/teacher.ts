@@ -18,11 +18,12 @@ export const teacher = {
     timeLimit: 'Time limit',
     timeLimitRange: '{{min}} to {{max}} minutes',
     minutes: 'Minutes',
-    minutesInvalid: 'Enter a whole number from {{min}} to {{max}}.',
+    minutesInvalid: 'Whole number, {{min}} to {{max}}',
     shuffle: 'Shuffle words',
     shuffleDescription: 'A different order for each student',
     create: 'Create class test',
-    created: 'Class test created. Send it when the lesson starts.',
+    created: 'Class test created',
+    sendingHint: 'Send it when the lesson starts, so that nobody can try it at home.',
   },
   marking: {
     title: 'Marking',
@@ -38,7 +39,7 @@ export const teacher = {
   multiPart: {
     title_one: '{{count, number}} answer must be typed in full',
     title_other: '{{count, number}} answers must be typed in full',
-    message: 'A student who types only one part is marked wrong.',
+    message: 'Typing only one part is marked wrong.',
     answer: '“{{answer}}”',
     more: 'and {{count, number}} more',
     editList: 'Edit the list',
@@ -62,7 +63,7 @@ export const teacher = {
       title: 'Classroom help',
       description: 'Set up the tablets before a first test',
     },
-    gradebook: { title: 'Gradebook', description: 'Turn result e-mails into a spreadsheet' },
-    checker: { title: 'Result checker', description: 'See whether a result has been altered' },
+    gradebook: { title: 'Gradebook', description: 'Gather results in a spreadsheet' },
+    checker: { title: 'Result checker', description: 'See whether a result was altered' },
   },
 } as const

@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button'
 import { FormTextField } from '../../../components/FormTextField'
 import { RowGroup } from '../../../components/RowGroup'
 import { SwitchRow } from '../../../components/SwitchRow'
+import { Text } from '../../../components/Text'
 import { MarkingRow } from './MarkingRow'
 import { TimeLimitRows } from './TimeLimitRows'
 import { useTestForm } from './use-test-form'
@@ -73,6 +74,9 @@ export function TestForm({ list, initialTeacherEmail }: TestFormProps): JSX.Elem
         isLoading={form.isCreating}
         onPress={form.submitForm}
       />
+      <Text variant="caption" isCentered>
+        {t('teacher.form.sendingHint')}
+      </Text>
     </>
   )
 }
