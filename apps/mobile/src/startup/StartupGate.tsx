@@ -6,23 +6,25 @@ import { useEffect, type JSX, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { FatalErrorScreen } from '../components/FatalErrorScreen'
+import { createRunningAttemptQuery } from '../features/class-test/queries'
 import { createSettingsQuery } from '../features/settings/queries'
 import { defaultLanguagePairQuery } from '../hooks/use-default-language-pair'
 import { useDependencies } from '../platform/dependencies'
 import { DatabaseContext } from '../providers/database-context'
 import { fontAssets, ThemeProvider } from '../theme'
 
-/** Keeps the splash screen up until the fonts, the database and the stored preferences are ready. */
+/** Keeps the splash screen up until the fonts, the database and the first screen's data are ready. */
 export function StartupGate({ children }: { children: ReactNode }): JSX.Element | null {
   const { t } = useTranslation()
-  const { openSqlDriver } = useDependencies()
+  const dependencies = useDependencies()
   const [areFontsLoaded, fontError] = useFonts(fontAssets)
   const startupQuery = useQuery({
     queryKey: ['startup'],
     queryFn: async ({ client }) => {
-      const database = await openDatabase(await openSqlDriver())
+      const database = await openDatabase(await dependencies.openSqlDriver())
       await client.fetchQuery(createSettingsQuery(database))
       await client.fetchQuery(defaultLanguagePairQuery)
+      await client.fetchQuery(createRunningAttemptQuery(database, dependencies))
       return database
     },
   })

@@ -2,11 +2,12 @@ import type { Item } from '@tallyword/core'
 import {
   countMergedItems,
   getItem,
-  getItems,
+  getListWithItems,
   getWordListSummaries,
   getWordListSummary,
   searchWordLists,
   type Database,
+  type ListWithItems,
   type WordListMatch,
   type WordListSummary,
 } from '@tallyword/database'
@@ -24,11 +25,6 @@ import { useDatabase } from '../../providers/database-context'
 
 /** The prefix of every query key for lists and their items. */
 export const WORD_LISTS_KEY = ['wordLists'] as const
-
-export interface ListWithItems {
-  list: WordListSummary
-  items: Item[]
-}
 
 export function useWordListSummaries(): UseQueryResult<WordListSummary[]> {
   const database = useDatabase()
@@ -50,10 +46,7 @@ export function useListWithItems(listId: string): UseQueryResult<ListWithItems |
   const database = useDatabase()
   return useQuery({
     queryKey: [...WORD_LISTS_KEY, 'listWithItems', listId],
-    queryFn: async () => {
-      const list = await getWordListSummary(database, listId)
-      return list && { list, items: await getItems(database, listId) }
-    },
+    queryFn: () => getListWithItems(database, listId),
     // Comparing 2,000 items costs more than rendering the visible rows again.
     structuralSharing: false,
   })

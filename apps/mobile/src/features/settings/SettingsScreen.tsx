@@ -12,6 +12,7 @@ import { Section } from '../../components/Section'
 import { TabHeader } from '../../components/TabHeader'
 import { Text } from '../../components/Text'
 import { useOpenSitePage } from '../../hooks/use-open-site-page'
+import { ClassTestSettingsRows } from '../submission/ClassTestSettingsRows'
 import { AppearanceRow } from './AppearanceRow'
 import { useSaveSettings, useSettings } from './queries'
 
@@ -27,6 +28,9 @@ export function SettingsScreen(): JSX.Element {
           value={settings.matchingOptions}
           onChange={(matchingOptions) => saveSettings({ ...settings, matchingOptions })}
         />
+      </Section>
+      <Section title={t('settings.classTestSection')}>
+        <ClassTestSettingsRows />
       </Section>
       <Section title={t('settings.appSection')}>
         <RowGroup>

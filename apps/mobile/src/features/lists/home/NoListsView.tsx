@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '../../../components/Button'
 import { ScrollScreen } from '../../../components/ScrollScreen'
 import { StatusMessage } from '../../../components/StatusMessage'
+import { ReceivedTestCards } from '../../class-test/ReceivedTestCards'
+import { UnsentResultsBanner } from '../../submission/UnsentResultsBanner'
 import { FlashcardIllustration } from './FlashcardIllustration'
 
 export function NoListsView({ header }: { header: ReactNode }): JSX.Element {
@@ -33,6 +35,8 @@ export function NoListsView({ header }: { header: ReactNode }): JSX.Element {
         </>
       }
     >
+      <UnsentResultsBanner />
+      <ReceivedTestCards />
       <StatusMessage
         illustration={<FlashcardIllustration />}
         title={t('lists.empty.title')}

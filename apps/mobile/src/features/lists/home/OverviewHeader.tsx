@@ -9,6 +9,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { Section } from '../../../components/Section'
 import { spacing } from '../../../theme'
+import { ReceivedTestCards } from '../../class-test/ReceivedTestCards'
+import { UnsentResultsBanner } from '../../submission/UnsentResultsBanner'
 import { MIN_MERGE_LIST_COUNT } from '../merge/use-merge-selection'
 import { ContinueCard } from './ContinueCard'
 import { findListToContinue } from './find-list-to-continue'
@@ -19,6 +21,8 @@ export function OverviewHeader({ lists }: { lists: WordListSummary[] }): JSX.Ele
   const listToContinue = findListToContinue(lists)
   return (
     <View style={styles.header}>
+      <UnsentResultsBanner />
+      <ReceivedTestCards />
       {listToContinue && <ContinueCard list={listToContinue} />}
       <View style={styles.shortcuts}>
         <ShortcutCard
