@@ -24,29 +24,23 @@ export type OfferedEncoding = (typeof OFFERED_ENCODINGS)[number]
 
 // A non-ASCII byte with the text around it on its line.
 const SAMPLE = /[ -~\t]{0,20}[^\0-\x7F][^\r\n]{0,80}/g
-const NON_ASCII_CHARACTER = /[^\0-\x7F]/g
-const SEARCH_BYTE_COUNT = 10_000
+const SEARCH_BYTE_COUNT = 5000
 
-/** Decodes one line of `bytes` in each offered encoding that gives a different text. */
+/** Returns one line of `bytes` in several encodings: the line on which they differ the most. */
 export function createEncodingSamples(bytes: Uint8Array): EncodingSample[] {
-  const sampleBytes = findSampleBytes(bytes)
-  const samples = OFFERED_ENCODINGS.map((encoding) => ({
-    encoding,
-    text: createExcerpt(legacyHookDecode(sampleBytes, encoding)),
-  }))
-  return samples.filter((sample) => sample === samples.find(({ text }) => text === sample.text))
-}
-
-/** Prefers the line with the most distinct non-ASCII bytes, where encodings differ the most. */
-function findSampleBytes(bytes: Uint8Array): Uint8Array {
   const firstIndex = bytes.findIndex((byte) => byte > 0x7f)
   const searchBytes = bytes.subarray(Math.max(0, firstIndex - 20), firstIndex + SEARCH_BYTE_COUNT)
-  const [match] = [...isomorphicDecode(searchBytes).matchAll(SAMPLE)].sort(
-    (first, second) => countDistinctNonAscii(second[0]) - countDistinctNonAscii(first[0]),
-  )
-  return match ? searchBytes.subarray(match.index, match.index + match[0].length) : searchBytes
+  const [samples = []] = [...isomorphicDecode(searchBytes).matchAll(SAMPLE)]
+    .map(({ 0: line, index }) => decodeLine(searchBytes.subarray(index, index + line.length)))
+    .sort((first, second) => second.length - first.length)
+  return samples
 }
 
-function countDistinctNonAscii(text: string): number {
-  return new Set(text.match(NON_ASCII_CHARACTER)).size
+/** Of the encodings that give the same text, only the first is returned. */
+function decodeLine(lineBytes: Uint8Array): EncodingSample[] {
+  const samples = OFFERED_ENCODINGS.map((encoding) => ({
+    encoding,
+    text: createExcerpt(legacyHookDecode(lineBytes, encoding)),
+  }))
+  return samples.filter((sample) => sample === samples.find(({ text }) => text === sample.text))
 }

@@ -130,6 +130,12 @@ describe('bytes', () => {
     ])
   })
 
+  test('that are not Unicode are sampled at a line that tells similar encodings apart', async () => {
+    const { samples } = await parse(Buffer.from('Gr\xF6\xDFe;rozmiar\nHand;r\xEAka', 'latin1'))
+
+    expect(samples).toContainEqual({ encoding: 'windows-1250', text: 'Hand;ręka' })
+  })
+
   test.each([
     ['PK\x03\x04\x14\x00', 'words.xlsx', 'spreadsheet'],
     ['PK\x03\x04\x14\x00xl/workbook.xml', undefined, 'spreadsheet'],

@@ -15,7 +15,7 @@ const LIMITS = { maxMegabytes: MAX_INPUT_BYTE_COUNT / 2 ** 20, maxItemCount: MAX
 
 interface ProblemStepProps {
   problem: Problem
-  action?: Pick<ButtonProps, 'label' | 'onPress'>
+  action?: ButtonProps
 }
 
 export function ProblemStep({ problem, action }: ProblemStepProps): JSX.Element {

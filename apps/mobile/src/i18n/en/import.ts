@@ -12,6 +12,7 @@ export const importing = {
     preview: 'Preview',
   },
   preview: {
+    languageHint: 'Check that the languages match the two columns.',
     swapSides: 'Swap sides',
     showAll: 'Show all {{count, number}}',
     importWords_one: 'Import {{count, number}} word',

@@ -4,7 +4,7 @@ import Globe from 'lucide-react-native/icons/globe'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Button } from '../../../components/Button'
+import { Button, type ButtonProps } from '../../../components/Button'
 import { Pill } from '../../../components/Pill'
 import { ScrollScreen } from '../../../components/ScrollScreen'
 import { StatusMessage } from '../../../components/StatusMessage'
@@ -18,13 +18,15 @@ const TRANSIENT_PROBLEMS: Problem[] = ['offline', 'timeout', 'downloadFailed']
 
 interface DownloadStepProps {
   url: string
+  pasteAction: ButtonProps
   onDownloaded: (input: ImportInput) => void
 }
 
-export function DownloadStep({ url, onDownloaded }: DownloadStepProps): JSX.Element {
+export function DownloadStep({ url, pasteAction, onDownloaded }: DownloadStepProps): JSX.Element {
   const { t } = useTranslation()
   const { isPending, problem, startDownload, cancelDownload } = useDownload(url, onDownloaded)
 
+  if (problem === 'webPage') return <ProblemStep problem={problem} action={pasteAction} />
   if (problem) {
     const retryAction = { label: t('common.tryAgain'), onPress: startDownload }
     const isTransient = TRANSIENT_PROBLEMS.includes(problem)

@@ -35,7 +35,7 @@ export function AdjustButton({ preview }: { preview: Preview }): JSX.Element | n
         <View style={styles.content}>
           <LayoutSummary wordList={preview} />
           <LayoutFields details={preview.textDetails} onChange={preview.adjustLayout} />
-          <Button label={t('common.done')} onPress={closeSheet} />
+          <Button label={t('common.done')} onPress={closeSheet} style={styles.doneButton} />
         </View>
       </Sheet>
     </>
@@ -45,5 +45,6 @@ export function AdjustButton({ preview }: { preview: Preview }): JSX.Element | n
 const styles = StyleSheet.create({
   // Aligns the label, not the touch target, with the edge of the card.
   button: { marginRight: -spacing.md },
+  doneButton: { marginTop: spacing.md },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 })

@@ -40,7 +40,8 @@ export function ChipGroup<Value extends string | number>({
               <Text
                 variant="captionStrong"
                 color={isChecked ? 'onPrimary' : 'onSurface'}
-                numberOfLines={1}
+                isCentered
+                numberOfLines={2}
               >
                 {option.label}
               </Text>
@@ -54,14 +55,15 @@ export function ChipGroup<Value extends string | number>({
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Three equal columns.
   chip: {
+    flexBasis: '30%',
     flexGrow: 1,
-    minWidth: sizes.touchTarget,
-    maxWidth: '100%',
+    maxWidth: '32.5%',
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    padding: spacing.xs,
     borderRadius: radii.tile,
   },
 })

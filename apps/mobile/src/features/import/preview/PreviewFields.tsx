@@ -37,6 +37,9 @@ export function PreviewFields({ preview, control }: PreviewFieldsProps): JSX.Ele
         onChange={preview.setLanguagePair}
         swapAction={{ label: t('import.preview.swapSides'), onPress: preview.toggleSides }}
       />
+      {!preview.hasOwnLanguages && (
+        <Text variant="caption">{t('import.preview.languageHint')}</Text>
+      )}
       <View style={styles.countRow}>
         <Text role="heading" variant="heading">
           {t('common.wordCount', { count: preview.items.length })}

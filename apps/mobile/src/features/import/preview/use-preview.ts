@@ -15,6 +15,8 @@ import { useToast } from '../../../providers/ToastProvider'
 /** The list with the user's changes applied. */
 export interface Preview extends ImportedWordList {
   languagePair: LanguagePair
+  /** False if the input does not name its languages, so that a default is shown. */
+  hasOwnLanguages: boolean
   setLanguagePair: (languagePair: LanguagePair) => void
   toggleSides: () => void
   adjustLayout: (overrides: Partial<TextLayout>) => void
@@ -48,5 +50,12 @@ export function usePreview(initialList: ImportedWordList): Preview {
     if (overrides.promptColumnIndex !== undefined) setIsSwapped(false)
   }
 
-  return { ...sidedList, languagePair, setLanguagePair, toggleSides, adjustLayout }
+  return {
+    ...sidedList,
+    languagePair,
+    hasOwnLanguages: wordList.languagePair !== undefined,
+    setLanguagePair,
+    toggleSides,
+    adjustLayout,
+  }
 }

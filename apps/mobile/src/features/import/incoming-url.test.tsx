@@ -1,0 +1,108 @@
+import { createAppLink, createListLink } from '@tallyword/core'
+import { act, screen } from 'expo-router/testing-library'
+import { Linking } from 'react-native'
+
+import { advanceTime, createTestDevice, pressButton, renderApp } from '../../../test'
+import { createFakeFile } from '../../../test/fakes/import-sources'
+import { redirectSystemPath } from './incoming-url'
+
+const FILE_URI = 'content://documents.example/primary%3ADownload%2F100%2525%20a+b?account=1&x=2'
+const SHARE_URL = 'tallyword://expo-sharing'
+const APP_LINK = createAppLink(
+  createListLink(
+    {
+      title: 'Animals',
+      promptLang: 'en',
+      answerLang: 'no',
+      items: [{ prompt: 'dog', answer: 'hund' }],
+    },
+    'https://tallyword.example/',
+  ),
+)
+
+async function openWithAppRunning(device, ...urls) {
+  const addEventListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener')
+  await renderApp(device)
+  for (const url of urls) {
+    const [, listener] = addEventListener.mock.lastCall
+    await act(async () => listener({ url }))
+    await advanceTime(100)
+  }
+}
+
+async function openWithAppClosed(device, url) {
+  jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValue(url)
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url)
+  // Without an initial URL, the router asks the system for the one that launched the app.
+  await renderApp(device, null)
+  await advanceTime(100)
+}
+
+describe.each([
+  ['closed', openWithAppClosed],
+  ['running', openWithAppRunning],
+])('with the app %s', (_, openUrl) => {
+  test('a link opens its list', async () => {
+    await openUrl(await createTestDevice(), APP_LINK)
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Animals')
+  })
+
+  test('"Open with" reads the file at exactly the given URI', async () => {
+    const device = await createTestDevice()
+    device.importSources.openFile.mockReturnValue(createFakeFile('dog;hund'))
+
+    await openUrl(device, FILE_URI)
+
+    expect(device.importSources.openFile.mock.calls).toEqual([[FILE_URI]])
+    expect(screen.getByText('hund')).toBeOnTheScreen()
+  })
+
+  test.each([
+    { kind: 'text', text: 'dog;hund' },
+    { kind: 'file', file: createFakeFile('dog;hund') },
+  ])('a shared $kind is read and then cleared', async (sharedContent) => {
+    const device = await createTestDevice()
+    device.importSources.getSharedContent.mockReturnValue(sharedContent)
+
+    await openUrl(device, SHARE_URL)
+
+    expect(screen.getByText('hund')).toBeOnTheScreen()
+    expect(device.importSources.clearSharedContent).toHaveBeenCalledTimes(1)
+  })
+})
+
+test('a second share replaces the preview of the first', async () => {
+  const device = await createTestDevice()
+  device.importSources.getSharedContent
+    .mockReturnValueOnce({ kind: 'text', text: 'First\ndog;hund' })
+    .mockReturnValueOnce({ kind: 'text', text: 'Second\ncat;katt' })
+
+  await openWithAppRunning(device, SHARE_URL, SHARE_URL)
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Second')
+})
+
+test('says so when the other app refuses access to its file', async () => {
+  const device = await createTestDevice()
+  device.importSources.openFile.mockReturnValue({
+    readBytes: () => Promise.reject(new Error('EACCES')),
+  })
+
+  await openWithAppClosed(device, FILE_URI)
+
+  expect(screen.getByText('Could not read the file')).toBeOnTheScreen()
+})
+
+test('Back leads to Lists after a link launched the app and its list was imported', async () => {
+  await openWithAppClosed(await createTestDevice(), APP_LINK)
+  await pressButton('Import 1 word')
+
+  await pressButton('Back')
+
+  expect(screen).toHavePathname('/')
+})
+
+test('leaves the URL of a normal launch unchanged', () => {
+  expect(redirectSystemPath({ path: 'tallyword:///' })).toBe('tallyword:///')
+})
