@@ -1,5 +1,4 @@
 import { getWordListSummaries } from '@tallyword/database'
-import { screen } from 'expo-router/testing-library'
 
 import { advanceTime, pressButton, renderApp, restartApp } from '../../../test'
 import {

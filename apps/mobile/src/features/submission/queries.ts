@@ -10,6 +10,7 @@ import {
 } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation'
 import type { MailCredentials } from '../../platform/result-mailer'
 import { deleteAccount, loadAccount, saveAccount } from './account/account-storage'
 import type { QueueEntry } from './queue/result-queue'
@@ -62,7 +63,7 @@ export function useSaveSendingAccount(): UseMutationResult<void, Error, MailCred
   const context = useSendContext()
   const queue = useResultQueue()
   const queryClient = useQueryClient()
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (credentials) => saveAccount(context, credentials),
     // The variables hold the password, so they must not stay in the mutation cache.
     gcTime: 0,
@@ -87,7 +88,9 @@ export function useSendTestEmail(): SendMutation<string> {
   const context = useSendContext()
   const subject = t('submission.account.test.subject')
   const body = t('submission.account.test.body')
-  return useMutation({ mutationFn: (to) => sendEmail(context, { to, subject, body }, 'manual') })
+  return useExclusiveMutation({
+    mutationFn: (to) => sendEmail(context, { to, subject, body }, 'manual'),
+  })
 }
 
 export function useSendResultNow(): SendMutation<QueueEntry> {
@@ -98,7 +101,7 @@ export function useSendResultNow(): SendMutation<QueueEntry> {
 /** Bypasses the queue, so the result stays `sent` whatever the outcome. */
 export function useSendResultAgain(): SendMutation<QueueEntry> {
   const context = useSendContext()
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async (entry) =>
       sendEmail(context, await loadResultDraft(context, entry), 'manual'),
   })

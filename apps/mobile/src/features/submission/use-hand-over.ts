@@ -1,7 +1,8 @@
-import { createFileName } from '@tallyword/core'
-import { useMutation, useQuery } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation'
+import { createSharedFile } from '../../platform/shared-file'
 import type { QueueEntry } from './queue/result-queue'
 import { loadResultDraft } from './queue/send-email'
 import { useSendContext } from './queue/use-result-queue'
@@ -22,16 +23,15 @@ export function useHandOver(entry: QueueEntry, onReturn: () => void): HandOver {
     queryKey: ['hasMailApp'],
     queryFn: () => mailComposer.isAvailable(),
   })
-  const { mutate: openMailApp } = useMutation({
+  const { mutate: openMailApp } = useExclusiveMutation<void, void>({
     mutationFn: async () => mailComposer.composeMail(await loadResultDraft(context, entry)),
     onSuccess: onReturn,
     meta: { errorMessage: t('submission.handOver.mailError') },
   })
-  const { mutate: shareResultFile } = useMutation({
+  const { mutate: shareResultFile } = useExclusiveMutation<void, void>({
     mutationFn: async () => {
       const { subject, body } = await loadResultDraft(context, entry)
-      const fileName = createFileName(subject, 'txt')
-      await sharing.shareFile({ fileName, mimeType: 'text/plain', text: body })
+      await sharing.shareFile(createSharedFile({ title: subject, extension: 'txt', text: body }))
     },
     onSuccess: onReturn,
     meta: { errorMessage: t('common.shareError') },
