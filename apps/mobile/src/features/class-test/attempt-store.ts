@@ -65,10 +65,10 @@ export function createAttemptStore(
       }
     },
     saveFocusChange: (isFocused) => saveAttempt(recordFocusChange(getAttempt(), isFocused)),
-    async saveLockState(isLocked) {
+    saveLockState(isLocked) {
       const hasLockEnded = wasLocked && !isLocked
       wasLocked = isLocked
-      if (hasLockEnded) await saveAttempt(recordDeviation(getAttempt(), 'lockOff'))
+      return saveAttempt(hasLockEnded ? recordDeviation(getAttempt(), 'lockOff') : getAttempt())
     },
     saveCheckpoint: () => saveAttempt(getAttempt()),
   }

@@ -21,6 +21,7 @@ import {
   type UseSuspenseQueryOptions,
 } from '@tanstack/react-query'
 
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation'
 import { useDependencies, type AppDependencies } from '../../platform/dependencies'
 import { readIsLockActive } from '../../platform/observe-lock'
 import { useDatabase } from '../../providers/database-context'
@@ -103,7 +104,7 @@ export function useStartAttempt(): UseMutationResult<
   const database = useDatabase()
   const { clock, getRandomBytes, guidedMode } = useDependencies()
   const queryClient = useQueryClient()
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async (input) => {
       if (!(await readIsLockActive(guidedMode))) return 'lockInactive'
       const attempt = createAttempt(

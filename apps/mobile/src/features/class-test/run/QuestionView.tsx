@@ -1,22 +1,20 @@
 import { createHintLookup, getItemLanguagePair, type Attempt, type WordPair } from '@tallyword/core'
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole'
-import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open'
 import { useMemo, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { AnswerControls } from '../../../components/answering/AnswerControls'
 import { AnswerScreen } from '../../../components/answering/AnswerScreen'
 import { PromptCard } from '../../../components/answering/PromptCard'
-import { Pill } from '../../../components/Pill'
-import { useAnnouncement } from '../../../hooks/use-announcement'
-import { useIsLockActive } from '../../../hooks/use-is-lock-active'
 import type { AttemptStore } from '../attempt-store'
 import { RunHeader } from './RunHeader'
+import { StatusPill } from './StatusPill'
+import type { RunStatus } from './use-attempt-monitor'
 
 interface QuestionViewProps {
   store: AttemptStore
   attempt: Attempt
   item: WordPair
+  status: RunStatus
   onAnswer: (givenAnswer: string) => Promise<void>
   onEnd: () => void
 }
@@ -25,6 +23,7 @@ export function QuestionView({
   store,
   attempt,
   item,
+  status,
   onAnswer,
   onEnd,
 }: QuestionViewProps): JSX.Element {
@@ -34,9 +33,6 @@ export function QuestionView({
     () => createHintLookup(classTest.items, classTest, classTest.matchingOptions),
     [classTest],
   )
-  const isLockOff = useIsLockActive() === false
-  useAnnouncement(isLockOff ? t('classTest.run.lockOff') : undefined)
-
   const isLastItem = givenAnswers.length === classTest.items.length - 1
   return (
     <AnswerScreen header={<RunHeader store={store} attempt={attempt} onEnd={onEnd} />}>
@@ -46,11 +42,7 @@ export function QuestionView({
         languagePair={getItemLanguagePair(item, classTest)}
         hint={getHint(item)}
       >
-        {isLockOff ? (
-          <Pill tone="warning" icon={LockKeyholeOpen} label={t('classTest.run.lockOff')} />
-        ) : (
-          <Pill icon={LockKeyhole} label={t('classTest.run.locked')} />
-        )}
+        <StatusPill status={status} />
       </PromptCard>
       <AnswerControls
         isContextMenuHidden

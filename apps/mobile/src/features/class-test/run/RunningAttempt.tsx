@@ -13,8 +13,8 @@ export function RunningAttempt({ store }: { store: AttemptStore }): JSX.Element 
   const [attempt, setAttempt] = useState(store.getAttempt)
   const [isEnded, setIsEnded] = useState(getRemainingMs(attempt) === 0)
   const endAttempt = useCallback(() => setIsEnded(true), [])
+  const status = useAttemptMonitor(store)
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
-  useAttemptMonitor(store)
 
   useEffect(() => {
     if (Platform.OS !== 'android') return
@@ -35,6 +35,7 @@ export function RunningAttempt({ store }: { store: AttemptStore }): JSX.Element 
       store={store}
       attempt={attempt}
       item={item}
+      status={status}
       onAnswer={saveAnswer}
       onEnd={endAttempt}
     />

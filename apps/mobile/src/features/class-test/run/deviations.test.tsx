@@ -36,7 +36,8 @@ test('tells the student when the lock goes off', async () => {
 
   await setFakeState(device.guidedMode, false)
 
-  expect(screen.getByText('Lock off. Your teacher will see this')).toBeOnTheScreen()
+  expect(screen.getByText('Lock off')).toBeOnTheScreen()
+  expect(screen.getByText('Your teacher will see the lock is off')).toBeOnTheScreen()
 })
 
 test('lets the test go on without the lock', async () => {

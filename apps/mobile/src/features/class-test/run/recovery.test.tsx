@@ -90,6 +90,15 @@ describe('when a write fails', () => {
     expect(await getSentResult(device)).toMatchObject({ givenAnswers: ['hund', '', ''] })
   })
 
+  test('warns after a failed checkpoint', async () => {
+    const device = await startRun()
+    device.database.driver.failWrites()
+
+    await advanceTime(2000)
+
+    expect(screen.getByText('Not saved')).toBeOnTheScreen()
+  })
+
   test('stores a deviation at the next checkpoint', async () => {
     const device = await startRun()
     device.database.driver.failWrites()
