@@ -32,20 +32,67 @@ export function diffAnswers(comparison: AnswerComparison): AnswerDiff {
   const expectedTokens = expectedGraphemes.flatMap(createTokens)
 
   const maxFraction = findMinorDifference(comparison) ? 1 : MAX_DIFFERENT_FRACTION
-  const changes = diffArrays(givenTokens, expectedTokens, {
-    comparator: (given, expected) => given.normalizedText === expected.normalizedText,
-    maxEditLength: Math.floor((givenTokens.length + expectedTokens.length) * maxFraction),
-  })
-  const differentGraphemes = new Set(
-    (changes ?? [])
-      .filter((change) => change.added || change.removed)
-      .flatMap((change) => change.value.map((token) => token.grapheme)),
-  )
+  const isRelated = diffLetters(givenTokens, expectedTokens, maxFraction) !== undefined
+  const differentTokens = isRelated ? diffWords(givenTokens, expectedTokens, maxFraction) : []
+  const differentGraphemes = new Set(differentTokens.map((token) => token.grapheme))
 
   return {
     expectedSegments: joinSegments(expectedGraphemes, differentGraphemes),
     givenSegments: joinSegments(givenGraphemes, differentGraphemes),
   }
+}
+
+/** Returns the tokens that only one side has, or undefined if they exceed `maxFraction`. */
+function diffLetters(
+  given: DiffToken[],
+  expected: DiffToken[],
+  maxFraction: number,
+): DiffToken[] | undefined {
+  const changes = diffArrays(given, expected, {
+    comparator: (left, right) => left.normalizedText === right.normalizedText,
+    maxEditLength: Math.floor((given.length + expected.length) * maxFraction),
+  })
+  return changes?.flatMap((change) => (change.added || change.removed ? change.value : []))
+}
+
+/** Aligns equal words first, so that a missing word is not matched to its neighbours' letters. */
+function diffWords(given: DiffToken[], expected: DiffToken[], maxFraction: number): DiffToken[] {
+  const changes = diffArrays(splitWords(given), splitWords(expected), {
+    comparator: (left, right) => joinWord(left) === joinWord(right),
+  })
+  // A replacement is a removal that is directly followed by an addition.
+  return changes.flatMap((change, index) => {
+    const nextChange = changes[index + 1]
+    if (change.removed && nextChange?.added) {
+      const removedTokens = flattenWords(change.value)
+      const addedTokens = flattenWords(nextChange.value)
+      return (
+        diffLetters(removedTokens, addedTokens, maxFraction) ?? [...removedTokens, ...addedTokens]
+      )
+    }
+    const isInsertion = change.added && !changes[index - 1]?.removed
+    return change.removed || isInsertion ? flattenWords(change.value) : []
+  })
+}
+
+/** Each word keeps the space that follows it. */
+function splitWords(tokens: readonly DiffToken[]): DiffToken[][] {
+  const words: DiffToken[][] = [[]]
+  for (const token of tokens) {
+    words.at(-1)?.push(token)
+    if (token.normalizedText === ' ') words.push([])
+  }
+  return words
+}
+
+function joinWord(word: readonly DiffToken[]): string {
+  return word.reduce((text, token) => text + token.normalizedText, '').trimEnd()
+}
+
+/** Returns the tokens of `words` without the space after the last. */
+function flattenWords(words: readonly DiffToken[][]): DiffToken[] {
+  const tokens = words.flat()
+  return tokens.at(-1)?.normalizedText === ' ' ? tokens.slice(0, -1) : tokens
 }
 
 function createTokens(grapheme: AnswerGrapheme): DiffToken[] {
