@@ -56,5 +56,5 @@ export const practice = {
     answersGiven_other: 'answers given',
     practiseAll: 'Practise the whole list',
   },
-  empty: { title: 'No words to practise', message: 'Add a word to {{title}} first.' },
+  empty: { title: 'No words to practise', message: 'Add a word to “{{title}}” first.' },
 } as const

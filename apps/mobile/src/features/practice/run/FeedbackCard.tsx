@@ -5,7 +5,14 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { Text } from '../../../components/Text'
 import { useAnnouncement } from '../../../hooks/use-announcement'
-import { radii, spacing, useColors, useToneColors, type TextVariant } from '../../../theme'
+import {
+  radii,
+  spacing,
+  useColors,
+  useLayout,
+  useToneColors,
+  type TextVariant,
+} from '../../../theme'
 import { describeFeedback } from './describe-feedback'
 import { DiffText } from './DiffText'
 import type { Feedback } from './run-state'
@@ -20,6 +27,7 @@ function getAnswerVariant(answer: string): TextVariant {
 
 export function FeedbackCard({ feedback }: { feedback: Feedback }): JSX.Element {
   const colors = useColors()
+  const { isNarrow } = useLayout()
   const { color, backgroundColor } = useToneColors(feedback.isCorrect ? 'success' : 'error')
   const Icon = feedback.isCorrect ? CircleCheck : CircleX
   const { expectedAnswer, givenAnswer } = feedback.comparison
@@ -51,7 +59,7 @@ export function FeedbackCard({ feedback }: { feedback: Feedback }): JSX.Element 
         )}
       </Text>
       {note !== undefined && (
-        <Text color="onSurfaceVariant">
+        <Text variant={isNarrow ? 'caption' : 'body'} color="onSurfaceVariant">
           {note}{' '}
           {diff && (
             <DiffText
@@ -67,7 +75,7 @@ export function FeedbackCard({ feedback }: { feedback: Feedback }): JSX.Element 
 
 const styles = StyleSheet.create({
   card: { flexGrow: 0, borderRadius: radii.card },
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
 })
