@@ -32,8 +32,16 @@ export function createEncodingSamples(bytes: Uint8Array): EncodingSample[] {
   const searchBytes = bytes.subarray(Math.max(0, firstIndex - 20), firstIndex + SEARCH_BYTE_COUNT)
   const [samples = []] = [...isomorphicDecode(searchBytes).matchAll(SAMPLE)]
     .map(({ 0: line, index }) => decodeLine(searchBytes.subarray(index, index + line.length)))
-    .sort((first, second) => second.length - first.length)
+    .sort((first, second) => scoreSamples(second) - scoreSamples(first))
   return samples
+}
+
+/** Telling an encoding apart is worth more than telling apart all those after it. */
+function scoreSamples(samples: EncodingSample[]): number {
+  return samples.reduce(
+    (score, { encoding }) => score + 2 ** -OFFERED_ENCODINGS.indexOf(encoding),
+    0,
+  )
 }
 
 /** Of the encodings that give the same text, only the first is returned. */

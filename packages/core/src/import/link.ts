@@ -7,7 +7,7 @@ import type { ImportError } from './types'
 
 const APP_LINK = /tallyword:\/\/\/?import\/?\?data=([\w-]*)/i
 // Any host and base path. Mail filters such as Outlook's wrap a link and percent-encode it.
-const SITE_LINK = /(?:\/open(?:\/|\/index\.html)?#|%2Fopen%2F%23)([\w-]*)/i
+const SITE_LINK = /(?:\/open(?:\/|\/index\.html)?#|%2Fopen%2F%23)(v\d[\w-]*|v?)(?![\w-])/i
 const PAYLOAD = /^v(\d+)-(?:([\w-]+)z)?/
 
 export const INCOMPLETE_LINK: ImportError = { kind: 'error', code: 'incompleteLink' }

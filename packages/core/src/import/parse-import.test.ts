@@ -91,6 +91,7 @@ describe('an https address', () => {
 
   test.each([
     ['alone', `${url}\n`],
+    ['above another', `${url}\nhttps://other.example/open#readme`],
     ['in a sentence', `Here are the words: ${url}.`],
     ['in brackets', `Week 3 - words <${url}>`],
     ['in an e-mail', `Hi class,\n\nHere they are, good luck: ${url}\n\nBest wishes, Anna`],

@@ -5,13 +5,16 @@ const ZERO_WIDTH_CHARACTERS = /[\u00AD\u200B\u2060\uFEFF\uFFFC]/g
 const WHITESPACE_OR_CONTROL_RUN = /[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu
 const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\uFFFC]/u
 
+// NFC takes quadratic time on a run of combining marks. Longer text exceeds every field's limit.
+const MAX_NORMALIZED_LENGTH = 2000
+
 /** Returns the form in which user text is stored: NFC, one line, single spaces, trimmed. */
 export function normalizeStoredText(text: string): string {
-  return text
+  const line = text
     .replace(ZERO_WIDTH_CHARACTERS, '')
     .replace(WHITESPACE_OR_CONTROL_RUN, ' ')
     .trim()
-    .normalize('NFC')
+  return line.length > MAX_NORMALIZED_LENGTH ? line : line.normalize('NFC')
 }
 
 export function isBlankText(text: string): boolean {

@@ -10,6 +10,7 @@ const SAMPLE_LINE_LENGTH = 2000
 const TIE_RATIO = 0.9
 
 const QUOTED_TEXT = /"[^"]*"/g
+const WEB_ADDRESS = /https?:\/\/[^\s;,|?]*(?:\?[^\s;]*)?/gi
 // A tab beside another delimiter only aligns the columns, as in `dog<tab>= hund`.
 const ALIGNMENT_TAB = /(?:[;:=,|]|\s[-–—]) ?\t|\t[;:=|–—-]\s/
 // A repeated or spaced symbol (Quizlet takes any), aligning spaces, or a hyphen without spaces.
@@ -28,11 +29,12 @@ export function detectDelimiter(lines: Line[]): string | undefined {
     const [firstRow, secondRow] = splitRows(sample.slice(0, 2), delimiter)
     return firstRow && isHeaderRow(firstRow) && firstRow.cells.length === secondRow?.cells.length
   })
-  return headerDelimiter ?? findBestDelimiter(sample.map(maskQuotedText))
+  return headerDelimiter ?? findBestDelimiter(sample.map(maskLiteralText))
 }
 
-function maskQuotedText({ lineNumber, text }: Line): Line {
-  return { lineNumber, text: text.replace(QUOTED_TEXT, '_') }
+/** Hides the parts of a line in which no character is a delimiter. */
+function maskLiteralText({ lineNumber, text }: Line): Line {
+  return { lineNumber, text: text.replace(QUOTED_TEXT, '_').replace(WEB_ADDRESS, '_') }
 }
 
 function findBestDelimiter(lines: Line[]): string | undefined {

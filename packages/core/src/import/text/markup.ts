@@ -2,6 +2,7 @@ import { decodeHTML } from 'entities/decode'
 
 import { DELIMITERS } from './delimiters'
 import type { Directives } from './directives'
+import type { Line } from './lines'
 import type { Row } from './rows'
 
 const SOUND_TAG = /\[(?:sound|anki:play):[^[\]]*\]/g
@@ -9,6 +10,12 @@ const BLOCK_TAG = /<\/?(?:br|div|p|li|tr|td|hr|h\d)\b[^<>]*>/gi
 const ANY_TAG = /<\/?[a-z][^<>]*>/gi
 // Anki before 2.1.54 writes HTML without declaring it. A tag that is a whole cell is a word.
 const UNDECLARED_HTML = /[^\s>](?:<br ?\/?>|<\/(?:div|span|font|b|i)>|&nbsp;)|<img src=/
+
+const MARKDOWN_BOLD_PROMPT = /^(\| ?)?\*\*([^*]+)\*\*/
+
+export function removeMarkdownBold({ lineNumber, text }: Line): Line {
+  return { lineNumber, text: text.replace(MARKDOWN_BOLD_PROMPT, '$1$2') }
+}
 
 /** Removes Anki's sound tags and HTML. Text that cannot be an Anki export is left as it is. */
 export function removeAnkiMarkup(rows: Row[], delimiter: string, directives: Directives): Row[] {

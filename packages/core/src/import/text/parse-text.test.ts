@@ -37,6 +37,7 @@ describe('the same three pairs', () => {
     ["Word's numbering", '1)\tdog - hund\n2)\tbear - bjørn\n3)\tcat - katt'],
     ['bullets', 'Animals\n• dog: hund\n• bear: bjørn\n• cat: katt'],
     ['hyphens as bullets and delimiters', '- dog - hund\n- bear - bjørn\n- cat - katt'],
+    ['Markdown bold', '1. **dog**: hund\n2. **bear:** bjørn\n3. **cat**: katt'],
     ['e-mail quoting', '> Animals\n>\n> dog;hund\n> bear;bjørn\n> cat;katt'],
     ['a named row number column', 'No,English,Norwegian\n1,dog,hund\n2,bear,bjørn\n3,cat,katt'],
     ['an unnamed row number column', '1\tdog\thund\n2\tbear\tbjørn\n3\tcat\tkatt'],

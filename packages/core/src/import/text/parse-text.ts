@@ -8,7 +8,7 @@ import { readDirectives } from './directives'
 import { collectItems } from './items'
 import { splitLines, splitSingleLineExport } from './lines'
 import { removeListMarkers } from './list-markers'
-import { removeAnkiMarkup } from './markup'
+import { removeAnkiMarkup, removeMarkdownBold } from './markup'
 import { hasPair, isFilledCell, splitRows } from './rows'
 import { splitSections } from './sections'
 import { mergeSurplusCells } from './two-columns'
@@ -30,7 +30,7 @@ export function parseText(
   if (allLines.length === MAX_LINE_COUNT) return TOO_MANY_ITEMS
 
   const directives = readDirectives(allLines)
-  const lines = removeListMarkers(allLines.slice(directives.lineCount))
+  const lines = removeListMarkers(allLines.slice(directives.lineCount)).map(removeMarkdownBold)
   const delimiter =
     overrides.delimiter ?? directives.delimiter ?? detectDelimiter(lines) ?? DELIMITERS.semicolon
   const rawRows = splitRows(lines, delimiter).filter(({ cells }) => !cells.every(isBlankText))

@@ -1,10 +1,12 @@
 import type { JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 
 import { Section } from '../../../components/Section'
 import { Text } from '../../../components/Text'
 import { radii, sizes, spacing, useColors } from '../../../theme'
+
+const MAX_THREE_COLUMN_FONT_SCALE = 1.2
 
 interface ChipGroupProps<Value> {
   label: string
@@ -20,6 +22,8 @@ export function ChipGroup<Value extends string | number>({
   onChange,
 }: ChipGroupProps<Value>): JSX.Element {
   const colors = useColors()
+  const hasLargeText = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE
+  const widthStyle = hasLargeText ? styles.twoColumns : styles.threeColumns
 
   return (
     <Section title={label}>
@@ -35,7 +39,7 @@ export function ChipGroup<Value extends string | number>({
               aria-label={`${label}: ${option.label}`}
               aria-checked={isChecked}
               onPress={() => onChange(option.value)}
-              style={[styles.chip, { backgroundColor }]}
+              style={[styles.chip, widthStyle, { backgroundColor }]}
             >
               <Text
                 variant="captionStrong"
@@ -55,11 +59,10 @@ export function ChipGroup<Value extends string | number>({
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // Three equal columns.
+  twoColumns: { flexBasis: '45%', maxWidth: '49%' },
+  threeColumns: { flexBasis: '30%', maxWidth: '32.5%' },
   chip: {
-    flexBasis: '30%',
     flexGrow: 1,
-    maxWidth: '32.5%',
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
