@@ -61,7 +61,7 @@ test('says so when the mail app does not open', async () => {
 
 test.each([
   ['I sent it', 'Result handed over'],
-  ['Not yet', 'Send your result yourself'],
+  ['Not yet', 'Send it yourself'],
 ])('never claims "sent" after the answer "%s"', async (answer, headline) => {
   await renderSubmission(device)
 

@@ -8,9 +8,11 @@ import MailCheck from 'lucide-react-native/icons/mail-check'
 import Send from 'lucide-react-native/icons/send'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { StatusMessage } from '../../components/StatusMessage'
 import { useAnnouncement } from '../../hooks/use-announcement'
+import { spacing, useLayout } from '../../theme'
 import type { QueueEntry } from './queue/result-queue'
 
 const HEADLINE_STYLES = {
@@ -34,9 +36,18 @@ function getHeadlineName(entry: QueueEntry): keyof typeof HEADLINE_STYLES {
 
 export function SubmissionHeadline({ entry }: { entry: QueueEntry }): JSX.Element {
   const { t } = useTranslation()
+  const { isNarrow } = useLayout()
   const headlineName = getHeadlineName(entry)
   const title = t(`submission.headline.${headlineName}`)
   useAnnouncement(title)
 
-  return <StatusMessage {...HEADLINE_STYLES[headlineName]} title={title} message={entry.testName} />
+  // On a small phone the icon would push the lock instruction below the buttons.
+  if (isNarrow) return <StatusMessage title={title} message={entry.testName} />
+  return (
+    <View style={styles.headline}>
+      <StatusMessage {...HEADLINE_STYLES[headlineName]} title={title} message={entry.testName} />
+    </View>
+  )
 }
+
+const styles = StyleSheet.create({ headline: { paddingHorizontal: spacing.xl } })

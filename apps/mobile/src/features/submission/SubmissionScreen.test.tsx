@@ -41,8 +41,8 @@ test.each([
   ['serverBusy', 'Queued, will try again soon', 'Mail server busy'],
   ['connectionFailed', 'Queued, will try again soon', 'Mail server not reachable'],
   ['tlsFailed', 'Queued, will try again soon', 'No secure connection'],
-  ['loginRefused', 'Send your result yourself', 'Password refused'],
-  ['recipientRefused', 'Send your result yourself', 'Receiving address refused'],
+  ['loginRefused', 'Send it yourself', 'Password refused'],
+  ['recipientRefused', 'Send it yourself', 'Receiving address refused'],
 ])('shows the cause of the error %s', async (errorCode, headline, cause) => {
   device.resultMailer.failSends(errorCode)
 
