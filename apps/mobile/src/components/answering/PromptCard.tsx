@@ -1,10 +1,9 @@
 import type { AnswerHint, LanguagePair } from '@tallyword/core'
 import { fontSizes } from '@tallyword/tokens'
-import { useState, type JSX, type ReactNode } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useEffect, useState, type JSX, type ReactNode } from 'react'
+import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { FadeInRight } from 'react-native-reanimated'
 
-import { useAnnouncement } from '../../hooks/use-announcement'
 import { durationsMs, sizes, spacing, useLayout } from '../../theme'
 import { Card } from '../Card'
 import { Pill } from '../Pill'
@@ -13,6 +12,7 @@ import { formatHint, formatInstruction } from './format-question'
 import { getPromptFontSize, LINE_HEIGHT_RATIO } from './prompt-font-size'
 
 const TABLET_FONT_SIZE = 56
+const MAX_FONT_SCALE = 1.4
 /** A lower card puts the pills beside the prompt. */
 const MIN_COLUMN_HEIGHT = 120
 /** A lower card leaves out the instruction. */
@@ -23,7 +23,7 @@ const PILL_ROW_HEIGHT = 32
 const SLIDE_IN = FadeInRight.duration(durationsMs.short)
 
 interface PromptCardProps {
-  /** The content slides in each time this changes, also if the same prompt is asked again. */
+  /** The prompt slides in and is announced each time this changes, also if its text is the same. */
   questionIndex: number
   prompt: string
   languagePair: LanguagePair
@@ -41,22 +41,26 @@ export function PromptCard({
   children,
 }: PromptCardProps): JSX.Element {
   const { isTablet } = useLayout()
-  const { width, height } = useWindowDimensions()
+  const { width, height, fontScale } = useWindowDimensions()
   const [cardSize, setCardSize] = useState({ width, height })
   const instruction = formatInstruction(languagePair)
   const hintText = hint && formatHint(hint)
-  useAnnouncement([prompt, instruction, hintText].filter(Boolean).join('. '))
+  const announcement = [prompt, instruction, hintText].filter(Boolean).join('. ')
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement)
+  }, [announcement, questionIndex])
 
   const isColumn = cardSize.height >= MIN_COLUMN_HEIGHT
   const hasInstruction = cardSize.height >= MIN_INSTRUCTION_HEIGHT
   const reservedHeight =
     spacing.sm + (hasInstruction ? INSTRUCTION_HEIGHT : 0) + (isColumn ? PILL_ROW_HEIGHT : 0)
+  const textScale = Math.min(fontScale, MAX_FONT_SCALE)
+  const textArea = {
+    width: (cardSize.width - 2 * spacing.lg) / textScale,
+    height: cardSize.height / textScale - reservedHeight,
+  }
   const columnFontSize = isTablet ? TABLET_FONT_SIZE : fontSizes.prompt
-  const fontSize = getPromptFontSize(
-    prompt,
-    { width: cardSize.width - 2 * spacing.lg, height: cardSize.height - reservedHeight },
-    isColumn ? columnFontSize : fontSizes.title,
-  )
+  const fontSize = getPromptFontSize(prompt, textArea, isColumn ? columnFontSize : fontSizes.title)
   return (
     <View style={styles.container} onLayout={(event) => setCardSize(event.nativeEvent.layout)}>
       <Card style={styles.card}>
@@ -68,7 +72,7 @@ export function PromptCard({
         >
           <Animated.View entering={SLIDE_IN} style={styles.question}>
             {hasInstruction && (
-              <Text variant="label" isCentered maxFontSizeMultiplier={1.4}>
+              <Text variant="label" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {instruction}
               </Text>
             )}
@@ -76,6 +80,7 @@ export function PromptCard({
               <Text
                 role="heading"
                 variant="prompt"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 isCentered
                 style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
               >
@@ -104,6 +109,7 @@ const styles = StyleSheet.create({
   },
   question: { gap: spacing.xs },
   row: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
