@@ -27,6 +27,11 @@ function createMobileProject(platform) {
 const nodeProject = {
   displayName: 'node',
   testMatch: ['<rootDir>/(packages|apps/site|scripts)/**/*.test.ts'],
+  transform: {
+    // The site loads large libraries with import(), which Jest's CommonJS runtime does not run.
+    '/apps/site/src/': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
+    '\\.[jt]sx?$': 'babel-jest',
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES}))`],
 }
 

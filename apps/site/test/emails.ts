@@ -47,7 +47,7 @@ export function createEditedEmlFile(): Promise<File> {
     { kind: 'resumed' as const, occurredAt: STARTED_AT + 287_000 },
   ]
   return createEmlFile(buildResult('Ben Olsen', 14, { deviations }), (body) =>
-    body.replace('14/20', '15/20').replace('beve | WRONG', 'bever | correct'),
+    body.replace('14/20', '15/20').replace('grevlin | WRONG', 'grevling | correct'),
   )
 }
 

@@ -3,7 +3,8 @@ import { EXAMPLE_LISTS, type TestResult, type WordPair } from '@tallyword/core'
 import { buildTestResult } from '@tallyword/core/testing'
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000
-const ITEMS = EXAMPLE_LISTS.flatMap((list) => list.items)
+
+export const EXAMPLE_ITEMS = EXAMPLE_LISTS.flatMap((list) => list.items)
 
 export const STARTED_AT = buildTestResult().startedAt
 
@@ -12,14 +13,17 @@ export const NEXT_TEST = {
   testName: 'Week 13: Phrases',
   testChecksum: 'cd'.repeat(32),
   startedAt: STARTED_AT + WEEK_MS,
-  items: ITEMS.slice(30, 50),
+  items: EXAMPLE_ITEMS.slice(30, 50),
 }
 
 /** Returns a result whose first `score` answers are correct, of 20 animal names by default. */
 export function buildResult(
   studentName: string,
   score: number,
-  { items = ITEMS.slice(0, 20), ...overrides }: Partial<TestResult> & { items?: WordPair[] } = {},
+  {
+    items = EXAMPLE_ITEMS.slice(0, 20),
+    ...overrides
+  }: Partial<TestResult> & { items?: WordPair[] } = {},
 ): TestResult {
   return buildTestResult({
     attemptId: createHash('md5')

@@ -1,3 +1,4 @@
+import { normalizeCellText } from './cell-text'
 import type { SheetTable, TableRow } from './read-table'
 
 /** Describes, in the teacher's words, content of theirs that the next download will not have. */
@@ -28,7 +29,7 @@ export function findOwnColumnsAndComments(
   { sheet, headers }: SheetTable,
   knownHeaders: readonly string[],
 ): Omission[] {
-  const unseenHeaders = new Set(knownHeaders)
+  const unseenHeaders = new Set(knownHeaders.map(normalizeCellText))
   const omissions = headers
     .filter((header) => !unseenHeaders.delete(header))
     .map((header) => `The column “${header}” in “${sheet.name}”`)

@@ -1,5 +1,6 @@
 import { createOverview } from '../rules/overview'
 import type { GradedTest } from '../rules/types'
+import { normalizeCellText } from './cell-text'
 import { TEST_COLUMNS } from './layout'
 import { describeCell, findOwnColumnsAndComments, type Omission } from './omissions'
 import { readTypedText, type SheetTable } from './read-table'
@@ -9,7 +10,7 @@ export function findOverviewOmissions(table: SheetTable, tests: readonly GradedT
   const headers = [TEST_COLUMNS.studentName.header, ...tests.map((test) => test.name)]
   const generatedTexts = new Set([
     '',
-    ...createOverview(tests).map((student) => student.studentName),
+    ...createOverview(tests).map((student) => normalizeCellText(student.studentName)),
   ])
   const typedCells = table.rows
     .flatMap((row) => headers.flatMap((header) => row.getCell(header) ?? []))

@@ -1,3 +1,5 @@
+import { foldForSearch } from '@tallyword/core'
+
 import { DATA_SHEET_NAME, OVERVIEW_SHEET_NAME, SCALES_SHEET_NAME } from './layout'
 
 // Excel's rules: at most 31 UTF-16 code units, unique ignoring case, and "History" is reserved.
@@ -13,13 +15,11 @@ function truncateName(name: string, maxLength: number): string {
 
 /** Returns a valid sheet name for `testName` that differs from each of `usedNames`. */
 export function createSheetName(testName: string, usedNames: readonly string[]): string {
-  const usedKeys = new Set(
-    [...RESERVED_NAMES, ...usedNames].map((name) => name.toLowerCase().toUpperCase()),
-  )
+  const usedKeys = new Set([...RESERVED_NAMES, ...usedNames].map(foldForSearch))
   const validText = testName.replace(FORBIDDEN_RUN, ' ')
   const baseName = truncateName(validText, MAX_NAME_LENGTH) || 'Test'
   let name = baseName
-  for (let number = 2; usedKeys.has(name.toLowerCase().toUpperCase()); number += 1) {
+  for (let number = 2; usedKeys.has(foldForSearch(name)); number += 1) {
     const suffix = ` (${number})`
     name = truncateName(baseName, MAX_NAME_LENGTH - suffix.length) + suffix
   }

@@ -1,5 +1,6 @@
 import type { CellFormulaValue, CellValue, Style, Workbook, Worksheet } from 'exceljs'
 
+import { escapeCellText } from './cell-text'
 import { CELL_STYLES } from './styles'
 
 export interface StyledCell {
@@ -16,13 +17,6 @@ interface Table {
 export const FIRST_DATA_ROW_NUMBER = 2
 
 const HEADER_HEIGHT_PT = 34
-// A spreadsheet reads _x0041_ as the escape for "A", and exceljs writes it as it is.
-const ESCAPE_LOOKALIKE = /_(?=x[\dA-F]{4}_)/gi
-const NON_XML_CHARACTER = /[\uFFFE\uFFFF\p{Surrogate}]/gu
-
-function escapeCellText(text: string): string {
-  return text.replace(ESCAPE_LOOKALIKE, '_x005F_').replace(NON_XML_CHARACTER, '\uFFFD')
-}
 
 /** Returns a numeric grade as a number, so that the teacher's own formulas can average it. */
 export function convertGrade(grade: string): string | number {

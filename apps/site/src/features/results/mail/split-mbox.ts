@@ -19,5 +19,6 @@ export function splitMbox(bytes: Uint8Array): Uint8Array[] {
     lineStart = lineEnd
   }
   messages.push(bytes.subarray(messageStart))
-  return messages.filter((message) => message.length > 0)
+  // The first entry is the empty range before the first separator.
+  return messages.slice(1)
 }
