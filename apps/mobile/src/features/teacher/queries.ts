@@ -24,6 +24,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query'
 
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation'
 import { useDependencies } from '../../platform/dependencies'
 import { createSharedFile } from '../../platform/shared-file'
 import type { SharedFile } from '../../platform/sharing'
@@ -76,7 +77,7 @@ export function useCreateTest(): UseMutationResult<SharedFile, Error, TestCreati
   const database = useDatabase()
   const { clock, digestSha256, getRandomBytes } = useDependencies()
   const queryClient = useQueryClient()
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async ({ list, settings }) => {
       const { promptLang, answerLang } = list
       const items = await getItems(database, list.id)

@@ -23,7 +23,7 @@ export const teacher = {
     shuffleDescription: 'A different order for each student',
     create: 'Create class test',
     created: 'Class test created',
-    sendingHint: 'Send it when the lesson starts, so that nobody can try it at home.',
+    sendingHint: 'Send it in class, so nobody can try it at home.',
   },
   marking: {
     title: 'Marking',

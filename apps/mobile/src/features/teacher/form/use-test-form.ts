@@ -74,7 +74,7 @@ export function useTestForm(list: WordList, initialTeacherEmail: string): TestFo
     matchingOptions,
     setMatchingOptions: setMatchingOverride,
     focusEmailField: () => form.setFocus('teacherEmail'),
-    isCreating: form.formState.isSubmitting || creation.isPending,
+    isCreating: creation.isPending,
     submitForm: () => void form.handleSubmit(createTest)(),
   }
 }
