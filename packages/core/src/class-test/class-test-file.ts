@@ -11,7 +11,7 @@ import { computeChecksum } from './checksum'
 import { classTestPayloadSchema } from './schemas'
 import type { ClassTest } from './types'
 
-export type DecodedClassTest =
+type DecodedClassTest =
   { status: 'valid'; classTest: ClassTest } | { status: 'notClassTest' | BlockErrorStatus }
 
 const CLASS_TEST_FORMAT: SignedBlockFormat<ClassTest> = {

@@ -5,7 +5,7 @@ import { createRandomId, type GetRandomBytes } from './random-id'
 import { classTestPayloadSchema, TEST_CODE_LENGTH, type ClassTestSettings } from './schemas'
 import type { ClassTest } from './types'
 
-export interface ClassTestInput extends ClassTestSettings, LanguagePair {
+interface ClassTestInput extends ClassTestSettings, LanguagePair {
   items: readonly WordPair[]
 }
 

@@ -4,8 +4,7 @@ import { deflate, Inflate } from 'pako'
 /** The limit on any input, before and after decompression. */
 export const MAX_INPUT_BYTE_COUNT = 5 * 1024 * 1024
 
-export type DecompressedText =
-  { status: 'valid'; text: string } | { status: 'damaged' | 'tooLarge' }
+type DecompressedText = { status: 'valid'; text: string } | { status: 'damaged' | 'tooLarge' }
 
 /** Throws as soon as the output passes the limit, so a small input cannot exhaust memory. */
 class BoundedInflate extends Inflate {

@@ -14,8 +14,7 @@ export interface SignedBlockFormat<Payload> extends BlockType {
 
 export type BlockErrorStatus = 'damaged' | 'tooLarge' | 'unsupportedVersion'
 
-export type DecodedBlock<Payload> =
-  { status: 'valid'; payload: Payload } | { status: BlockErrorStatus }
+type DecodedBlock<Payload> = { status: 'valid'; payload: Payload } | { status: BlockErrorStatus }
 
 // 64 characters a line leave room for quote prefixes before a mail client wraps at 72.
 const BASE64_LINE = /.{1,64}/g

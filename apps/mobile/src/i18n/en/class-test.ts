@@ -37,7 +37,7 @@ export const classTest = {
         'Choose Guided Access, then Start',
         'Let your teacher enter the passcode',
       ],
-      setupTitle: 'Turn on Guided Access first',
+      setupTitle: 'Set up Guided Access',
       setupSteps: [
         'Open the Settings app',
         'Choose Accessibility, then Guided Access',
@@ -49,7 +49,7 @@ export const classTest = {
       inactive: 'App pinning is off',
       active: 'App pinning is on',
       steps: ['Tap Lock now', 'Confirm when Android asks to pin the app'],
-      setupTitle: 'Turn on app pinning first',
+      setupTitle: 'Set up app pinning',
       setupSteps: [
         'Open the Settings app and search for “pin”',
         'Choose App pinning. Some devices call it Screen pinning, Pin app or Pin windows',

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library'
+import { BackHandler, Platform } from 'react-native'
 
 import { advanceTime, fillField, pressButton } from '../../../../test'
 import {
@@ -78,6 +79,15 @@ test('hides the text menu of the answer field', async () => {
   await startRun()
 
   expect(screen.getByLabelText('Your answer')).toHaveProp('contextMenuHidden', true)
+})
+
+test('consumes the hardware back button on Android only', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener')
+
+  await startRun()
+
+  const isConsumed = addBackListener.mock.calls.some(([, listener]) => listener())
+  expect(isConsumed).toBe(Platform.OS === 'android')
 })
 
 test.each([

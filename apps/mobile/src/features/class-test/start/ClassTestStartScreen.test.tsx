@@ -60,8 +60,8 @@ test('requests screen pinning with Lock now', async () => {
 })
 
 test.each([
-  ['guidedAccess', 'Turn on Guided Access first'],
-  ['screenPinning', 'Turn on app pinning first'],
+  ['guidedAccess', 'Set up Guided Access'],
+  ['screenPinning', 'Set up app pinning'],
 ])('explains how to enable %s the first time', async (lockKind, expectedHeading) => {
   await renderWithoutAccount({ lockKind })
 
