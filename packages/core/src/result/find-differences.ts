@@ -10,6 +10,8 @@ export interface ResultDifference {
   actualText: string
 }
 
+// Above the line count of the longest real result.
+const MAX_DIFFERENCE_COUNT = 2500
 const ROW_CELLS = /^([^|]*\|[^|]*)\|([^|]*)\|([^|]*)$/
 
 /** Returns the multiset difference `lines` - `otherLines`. */
@@ -35,10 +37,12 @@ function shortenRows(difference: ResultDifference): ResultDifference {
   return { ...difference, claimedText: joinCells(claimedCells), actualText: joinCells(actualCells) }
 }
 
+function findMismatchIndex(first: PlainLine[], second: PlainLine[]): number {
+  return first.findIndex((line, index) => line.strippedText !== second[index]?.strippedText)
+}
+
 function findOrderDifference(claimed: PlainLine[], actual: PlainLine[]): ResultDifference[] {
-  const index = actual.findIndex(
-    (line, lineIndex) => line.strippedText !== claimed[lineIndex]?.strippedText,
-  )
+  const index = findMismatchIndex(claimed, actual)
   const [claimedLine, actualLine] = [claimed[index], actual[index]]
   if (!claimedLine || !actualLine) return []
   return [{ location: 'Line order', claimedText: claimedLine.value, actualText: actualLine.value }]
@@ -55,16 +59,22 @@ function findLineDifferences(claimed: PlainLine[], actual: PlainLine[]): ResultD
     ...changedOrRemoved,
     ...addedLines.map(({ location, value }) => ({ location, claimedText: value, actualText: '' })),
   ]
-  return differences.length > 0 ? differences : findOrderDifference(claimed, actual)
+  if (differences.length === 0) return findOrderDifference(claimed, actual)
+  return differences.slice(0, MAX_DIFFERENCE_COUNT)
 }
 
-/** Compares each plain part of an e-mail that has `blockCount` encoded blocks with `actual`. */
+function isSameLines(first: PlainLine[], second: PlainLine[]): boolean {
+  return first.length === second.length && findMismatchIndex(first, second) === -1
+}
+
+/** Describes the first plain part that differs from `actual`, and a count other than `blockCount`. */
 export function findPlainDifferences(
   plainParts: PlainLine[][],
   actual: PlainLine[],
   blockCount: number,
 ): ResultDifference[] {
-  const differences = plainParts.flatMap((claimed) => findLineDifferences(claimed, actual))
+  const editedPart = plainParts.find((claimed) => !isSameLines(claimed, actual))
+  const differences = editedPart ? findLineDifferences(editedPart, actual) : []
   if (plainParts.length === blockCount) return differences
   const countDifference = {
     location: 'Number of readable parts',

@@ -73,6 +73,13 @@ describe('an edited plain part', () => {
     )
   })
 
+  test.each([
+    ['added lines', 2500, (body) => body.replace('Test:', `${'Score: 3/3\n'.repeat(5000)}Test:`)],
+    ['added plain parts', 2, (body) => FORGED_PART.repeat(100) + body],
+  ])('limits the differences for many %s to %i', async (_description, count, editBody) => {
+    expect((await verifyEdit(editBody)).differences).toHaveLength(count)
+  })
+
   test('reports a removed plain part', async () => {
     expect((await verifyEdit((body) => body.replace(PLAIN_PART, ''))).differences).toEqual([
       { location: 'Number of readable parts', claimedText: '0', actualText: '1' },
