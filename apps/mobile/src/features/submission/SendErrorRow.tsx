@@ -1,22 +1,23 @@
-import type { DeliveryErrorCode, DeliveryStatus } from '@tallyword/core'
+import type { DeliveryErrorCode } from '@tallyword/core'
 import Send from 'lucide-react-native/icons/send'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { RowContent } from '../../components/RowContent'
+import type { QueueEntry } from './queue/result-queue'
 import { RowButton } from './RowButton'
 import { useRetryCountdown } from './use-retry-countdown'
 
 interface SendErrorRowProps {
-  status: DeliveryStatus
+  entry: QueueEntry
   errorCode: DeliveryErrorCode
   onRetry: () => void
 }
 
-export function SendErrorRow({ status, errorCode, onRetry }: SendErrorRowProps): JSX.Element {
+export function SendErrorRow({ entry, errorCode, onRetry }: SendErrorRowProps): JSX.Element {
   const { t } = useTranslation()
-  const countdown = useRetryCountdown(status)
-  const hasFailed = status.state === 'failed'
+  const countdown = useRetryCountdown(entry)
+  const hasFailed = entry.state === 'failed'
   const retryDescription = hasFailed ? t('submission.status.failed') : countdown
   const isAccountError = errorCode === 'noAccount' || errorCode === 'loginRefused'
 
@@ -25,7 +26,11 @@ export function SendErrorRow({ status, errorCode, onRetry }: SendErrorRowProps):
       icon={Send}
       tone={hasFailed ? 'error' : 'warning'}
       title={t(`submission.cause.${errorCode}`)}
-      description={isAccountError ? t(`submission.status.${errorCode}`) : retryDescription}
+      description={
+        isAccountError
+          ? t(`submission.status.${errorCode}`, { address: entry.teacherEmail })
+          : retryDescription
+      }
       trailing={
         errorCode !== 'noAccount' && (
           <RowButton label={t('submission.status.tryNow')} onPress={onRetry} />

@@ -46,5 +46,5 @@ export function SendStatusRow({ entry }: { entry: QueueEntry }): JSX.Element {
       />
     )
   }
-  return <SendErrorRow status={entry} errorCode={entry.errorCode} onRetry={retrySend} />
+  return <SendErrorRow entry={entry} errorCode={entry.errorCode} onRetry={retrySend} />
 }

@@ -38,9 +38,9 @@ test('tells the student to end the lock only after the first send', async () => 
 })
 
 test.each([
-  ['serverBusy', 'Queued, will try again soon', 'Mail server busy'],
-  ['connectionFailed', 'Queued, will try again soon', 'Mail server not reachable'],
-  ['tlsFailed', 'Queued, will try again soon', 'No secure connection'],
+  ['serverBusy', 'Queued, will try again', 'Mail server busy'],
+  ['connectionFailed', 'Queued, will try again', 'Mail server not reachable'],
+  ['tlsFailed', 'Queued, will try again', 'No secure connection'],
   ['loginRefused', 'Send it yourself', 'Password refused'],
   ['recipientRefused', 'Send it yourself', 'Receiving address refused'],
 ])('shows the cause of the error %s', async (errorCode, headline, cause) => {

@@ -15,7 +15,8 @@ import type { MailCredentials } from '../../platform/result-mailer'
 import { deleteAccount, loadAccount, saveAccount } from './account/account-storage'
 import type { QueueEntry } from './queue/result-queue'
 import { loadResultDraft, sendEmail } from './queue/send-email'
-import { useResultQueue, useSendContext } from './queue/use-result-queue'
+import { useResultQueue } from './queue/use-result-queue'
+import { useSendContext } from './send-context'
 
 export interface SavedAccount extends SendingAccount {
   isLoginRefused: boolean
@@ -86,10 +87,13 @@ export function useDeleteSendingAccount(): UseMutationResult<void, Error, void> 
 export function useSendTestEmail(): SendMutation<string> {
   const { t } = useTranslation()
   const context = useSendContext()
+  const queryClient = useQueryClient()
   const subject = t('submission.account.test.subject')
   const body = t('submission.account.test.body')
   return useExclusiveMutation({
     mutationFn: (to) => sendEmail(context, { to, subject, body }, 'manual'),
+    onSuccess: () => refreshSubmissionQueries(queryClient),
+    meta: { errorMessage: t('submission.cause.deviceError') },
   })
 }
 
@@ -100,10 +104,12 @@ export function useSendResultNow(): SendMutation<QueueEntry> {
 
 /** Bypasses the queue, so the result stays `sent` whatever the outcome. */
 export function useSendResultAgain(): SendMutation<QueueEntry> {
+  const { t } = useTranslation()
   const context = useSendContext()
   return useExclusiveMutation({
     mutationFn: async (entry) =>
       sendEmail(context, await loadResultDraft(context, entry), 'manual'),
+    meta: { errorMessage: t('submission.cause.deviceError') },
   })
 }
 

@@ -5,7 +5,7 @@ import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation'
 import { createSharedFile } from '../../platform/shared-file'
 import type { QueueEntry } from './queue/result-queue'
 import { loadResultDraft } from './queue/send-email'
-import { useSendContext } from './queue/use-result-queue'
+import { useSendContext } from './send-context'
 
 interface HandOver {
   hasMailApp: boolean

@@ -31,6 +31,7 @@ test('lists a finished attempt without its answers or score', async () => {
       studentName: 'Åse',
       finishedAt: 1000,
       handedOverAt: null,
+      resendRevokedAt: null,
       mistakeListId: '1',
       state: 'finished',
       failureCount: 0,

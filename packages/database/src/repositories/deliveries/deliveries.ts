@@ -12,6 +12,8 @@ export interface Delivery extends DeliveryStatus {
   finishedAt: number
   /** When the user confirmed having passed the result on through another app. */
   handedOverAt: number | null
+  /** Set once a sent result may no longer be sent again. */
+  resendRevokedAt: number | null
   /** Null after a perfect score, and once the list is deleted. */
   mistakeListId: string | null
 }
@@ -22,7 +24,8 @@ export function getDeliveries(database: SqlExecutor): Promise<Delivery[]> {
     `SELECT class_attempts.id AS attemptId, class_test_id AS classTestId, name AS testName,
        teacher_email AS teacherEmail, student_name AS studentName, finished_at AS finishedAt,
        handed_over_at AS handedOverAt, CAST(mistake_list_id AS TEXT) AS mistakeListId, state,
-       failure_count AS failureCount, next_retry_at AS nextRetryAt, error_code AS errorCode
+       failure_count AS failureCount, next_retry_at AS nextRetryAt, error_code AS errorCode,
+       resend_revoked_at AS resendRevokedAt
      FROM class_attempts JOIN class_tests ON class_tests.id = class_test_id
      WHERE state <> 'running' ORDER BY class_attempts.rowid DESC`,
   )
@@ -47,4 +50,9 @@ export function recordHandOver(
   now: number,
 ): Promise<void> {
   return database.run('UPDATE class_attempts SET handed_over_at = ? WHERE id = ?', [now, attemptId])
+}
+
+/** Applies to the results sent so far, not to those that are sent later. */
+export function revokeResending(database: SqlExecutor, now: number): Promise<void> {
+  return database.run("UPDATE class_attempts SET resend_revoked_at = ? WHERE state = 'sent'", [now])
 }

@@ -40,17 +40,7 @@ export function AccountOverview({ account, onEdit }: AccountOverviewProps): JSX.
     <ScrollScreen
       header={<AccountHeader />}
       footer={
-        <>
-          {testEmail.isIdle && account.isLoginRefused && (
-            <SendOutcomeNotice errorCode="loginRefused" />
-          )}
-          {testEmail.isSuccess && <SendOutcomeNotice errorCode={testEmail.data} />}
-          <Button
-            label={t('test.action')}
-            isLoading={testEmail.isPending}
-            onPress={sendTestEmail}
-          />
-        </>
+        <Button label={t('test.action')} isLoading={testEmail.isPending} onPress={sendTestEmail} />
       }
     >
       <AccountRows account={account} onEdit={onEdit} />
@@ -65,6 +55,8 @@ export function AccountOverview({ account, onEdit }: AccountOverviewProps): JSX.
         enterKeyHint="send"
         onSubmitEditing={sendTestEmail}
       />
+      {testEmail.isIdle && account.isLoginRefused && <SendOutcomeNotice errorCode="loginRefused" />}
+      {testEmail.isSuccess && <SendOutcomeNotice errorCode={testEmail.data} />}
     </ScrollScreen>
   )
 }

@@ -1,8 +1,9 @@
 import { isSameServerLogin } from '@tallyword/core'
+import { revokeResending } from '@tallyword/database'
 
-import type { AppDependencies } from '../../../platform/dependencies'
 import type { MailCredentials } from '../../../platform/result-mailer'
 import type { SecureStorage } from '../../../platform/secure-storage'
+import type { SendContext } from '../send-context'
 
 /** One item, so that no crash can leave a password stored beside another server's name. */
 export interface StoredAccount {
@@ -19,20 +20,22 @@ export async function loadAccount(secureStorage: SecureStorage): Promise<StoredA
   return json === null ? null : (JSON.parse(json) as StoredAccount)
 }
 
-async function loadPassword(secureStorage: SecureStorage, login: MailCredentials): Promise<string> {
-  const storedAccount = await loadAccount(secureStorage)
-  if (!storedAccount || !isSameServerLogin(storedAccount.credentials, login)) {
-    throw new Error(`No password is stored for ${login.username} at ${login.host}:${login.port}`)
-  }
-  return storedAccount.credentials.password
-}
-
 /** An empty `credentials.password` keeps the stored one, and rejects if the login has changed. */
 export async function saveAccount(
-  { secureStorage, getRandomBytes }: AppDependencies,
+  { database, secureStorage, clock, getRandomBytes }: SendContext,
   credentials: MailCredentials,
 ): Promise<void> {
-  const password = credentials.password || (await loadPassword(secureStorage, credentials))
+  // An unreadable item is overwritten like a missing one.
+  const previous = (await loadAccount(secureStorage).catch(() => null))?.credentials
+  const isSameLogin = previous !== undefined && isSameServerLogin(previous, credentials)
+  const password = credentials.password || (isSameLogin ? previous.password : '')
+  if (password === '') {
+    throw new Error(`No password is stored for ${credentials.username} at ${credentials.host}`)
+  }
+
+  // Otherwise a student could enter their own account, resend a result and read its answers.
+  if (!isSameLogin) await revokeResending(database, clock.getWallTimeMs())
+
   const account: StoredAccount = {
     credentials: { ...credentials, password },
     revision: getRandomBytes(REVISION_BYTE_COUNT).join('-'),

@@ -1,12 +1,14 @@
 import { recordHandOver } from '@tallyword/database'
 import { screen } from 'expo-router/testing-library'
 
-import { pressButton, renderApp } from '../../../../test'
+import { pressButton, renderApp, restartApp } from '../../../../test'
 import {
   createDeviceWithAccount,
   getStoredStates,
   insertResult,
+  MAIL_CREDENTIALS,
 } from '../../../../test/submission-setup'
+import { saveAccount } from '../account/account-storage'
 
 let device
 
@@ -75,6 +77,18 @@ describe('a sent result', () => {
     const [firstMessage, secondMessage] = device.resultMailer.sentMessages
     expect(secondMessage).toEqual(firstMessage)
     expect(screen.getByText('Sent again to teacher@school.example')).toBeOnTheScreen()
+  })
+
+  test.each([
+    [{ password: 'new-password' }, 1],
+    [{ username: 'student' }, 0],
+  ])('after the account change %j has %i "Send again" buttons', async (change, buttonCount) => {
+    await saveAccount(device, { ...MAIL_CREDENTIALS, ...change })
+
+    await restartApp(device, '/results-queue')
+
+    await screen.findByText('Åse Berg')
+    expect(screen.queryAllByRole('button', { name: /Send again/ })).toHaveLength(buttonCount)
   })
 
   test('stays sent when sending it again fails', async () => {

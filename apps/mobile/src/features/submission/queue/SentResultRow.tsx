@@ -32,15 +32,17 @@ export function SentResultRow({ entry }: { entry: QueueEntry }): JSX.Element {
       title={entry.studentName}
       description={formatEntryDescription(entry)}
       trailing={
-        <RowButton
-          label={t('submission.queue.sendAgain')}
-          accessibilityLabel={t('submission.queue.sendAgainLabel', {
-            studentName: entry.studentName,
-          })}
-          // FlashList reuses this component for other entries while the send is pending.
-          isLoading={isPending && variables.attemptId === entry.attemptId}
-          onPress={sendAgain}
-        />
+        entry.resendRevokedAt === null && (
+          <RowButton
+            label={t('submission.queue.sendAgain')}
+            accessibilityLabel={t('submission.queue.sendAgainLabel', {
+              studentName: entry.studentName,
+            })}
+            // FlashList reuses this component for other entries while the send is pending.
+            isLoading={isPending && variables.attemptId === entry.attemptId}
+            onPress={sendAgain}
+          />
+        )
       }
     />
   )

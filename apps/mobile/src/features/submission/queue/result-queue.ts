@@ -2,7 +2,8 @@ import { applySendOutcome, type DeliveryErrorCode, type DeliveryStatus } from '@
 import { getDeliveries, saveDeliveryStatus, type Delivery } from '@tallyword/database'
 
 import type { Unsubscribe } from '../../../platform/subscription'
-import { loadResultDraft, sendEmail, type SendContext, type SendTrigger } from './send-email'
+import type { SendContext } from '../send-context'
+import { loadResultDraft, sendEmail, type SendTrigger } from './send-email'
 
 export interface QueueEntry extends Delivery {
   isSending: boolean

@@ -4,18 +4,13 @@ import {
   getTestResult,
   isLoginRefused,
   recordRefusedLogin,
-  type Database,
   type Delivery,
 } from '@tallyword/database'
 import { SmtpError } from '@tallyword/smtp'
 
-import type { AppDependencies } from '../../../platform/dependencies'
 import type { MailDraft } from '../../../platform/mail-composer'
 import { loadAccount } from '../account/account-storage'
-
-export interface SendContext extends AppDependencies {
-  database: Database
-}
+import type { SendContext } from '../send-context'
 
 /** Only a manual send contacts a server that has refused the login. */
 export type SendTrigger = 'automatic' | 'manual'

@@ -1,9 +1,7 @@
 import type { Database } from '@tallyword/database'
 
-import { useDependencies } from '../../../platform/dependencies'
-import { useDatabase } from '../../../providers/database-context'
+import { useSendContext, type SendContext } from '../send-context'
 import { ResultQueue } from './result-queue'
-import type { SendContext } from './send-email'
 
 const queueByDatabase = new WeakMap<Database, ResultQueue>()
 
@@ -12,10 +10,6 @@ function getResultQueue(context: SendContext): ResultQueue {
   const queue = queueByDatabase.get(context.database) ?? new ResultQueue(context)
   queueByDatabase.set(context.database, queue)
   return queue
-}
-
-export function useSendContext(): SendContext {
-  return { ...useDependencies(), database: useDatabase() }
 }
 
 export function useResultQueue(): ResultQueue {
