@@ -31,7 +31,7 @@ test('search finds lists by the name of their language', async ({ page }) => {
 
   await expect(page.getByRole('listitem').getByRole('button')).toHaveText([
     'Animals in Norwegian',
-    'Everyday phrases in Norwegian',
+    'Phrases in Norwegian, with du',
   ])
 })
 

@@ -5,6 +5,7 @@
 }
 
 .fill {
+  min-width: 0.625rem;
   height: 100%;
   border-radius: inherit;
   background: var(--color-primary);

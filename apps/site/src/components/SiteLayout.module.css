@@ -63,6 +63,10 @@
 }
 
 @media (width < 42rem) {
+  .header {
+    padding-bottom: 0;
+  }
+
   .navigation {
     flex-basis: calc(100% + var(--space-lg));
     margin-inline: calc(-1 * var(--space-sm));
@@ -72,6 +76,12 @@
       flex: auto;
       justify-content: center;
       padding-inline: var(--space-xs);
+      border-radius: 0;
+    }
+
+    a[aria-current] {
+      background: none;
+      box-shadow: inset 0 -3px var(--color-primary);
     }
   }
 

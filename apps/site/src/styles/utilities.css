@@ -61,6 +61,10 @@
 
 .equal-columns {
   table-layout: fixed;
+
+  :is(th, td) {
+    vertical-align: top;
+  }
 }
 
 .muted,

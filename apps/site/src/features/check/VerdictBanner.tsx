@@ -2,6 +2,7 @@ import { ShieldAlert, ShieldCheck, ShieldQuestionMark } from 'lucide-react'
 import type { ReactElement } from 'react'
 
 import { Banner } from '../../components/Banner'
+import { formatCount } from '../../format-count'
 import { formatScore, UNREADABLE_MESSAGES } from '../results/labels'
 import type { CheckedEmail, ReadableEmail } from '../results/types'
 
@@ -14,9 +15,7 @@ function describeVerdict({ verdict, result, differences }: ReadableEmail): strin
   if (verdict === 'foreignBlock') {
     return `It names another student or test. The score of ${score} belongs to ${result.studentName}, in “${result.testName}”.`
   }
-  const countText =
-    differences.length === 1 ? 'One line differs' : `${differences.length} lines differ`
-  return `The real score is ${score}. ${countText} from what the app sent.`
+  return `The real score is ${score}. The e-mail differs from what the app sent in ${formatCount(differences.length, 'line')}.`
 }
 
 export function VerdictBanner({ email }: { email: CheckedEmail }): ReactElement {

@@ -31,7 +31,11 @@ export function AddedFilesReport({ addedFiles }: { addedFiles: GradebookFiles[] 
         {summary}
       </p>
       {skippedItems.length > 0 && (
-        <Banner tone="warning" icon={MailWarning} title={`${skippedItems.length} not added`}>
+        <Banner
+          tone="warning"
+          icon={MailWarning}
+          title={`${formatCount(skippedItems.length, 'item')} not added`}
+        >
           <ul className={`unstyled-list ${styles.list}`} tabIndex={0}>
             {skippedItems.map(({ subject, fileName, message }, index) => (
               <li key={index}>

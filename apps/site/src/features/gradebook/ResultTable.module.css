@@ -3,6 +3,7 @@
 }
 
 .student button {
+  padding-block: var(--space-xs);
   color: var(--color-primary);
   font-weight: 800;
   text-align: left;

@@ -5,9 +5,14 @@
   margin-top: var(--space-sm);
 }
 
+.contents > * {
+  padding-bottom: var(--space-sm);
+}
+
 .contents a {
   display: flex;
   align-items: center;
+  gap: var(--space-md);
   min-height: 2.75rem;
   text-decoration: none;
 
@@ -23,13 +28,13 @@
 
 @media (width >= 48rem) {
   .columns {
-    grid-template-columns: 15rem minmax(0, 1fr);
+    grid-template-columns: 16.5rem minmax(0, 1fr);
   }
 
   .contents {
     position: sticky;
     top: var(--space-xl);
-    padding-top: var(--space-xs);
+    font-size: var(--font-caption);
 
     a {
       min-height: var(--space-xxl);

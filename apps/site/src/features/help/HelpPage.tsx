@@ -10,12 +10,13 @@ export function HelpPage(): ReactElement {
     <>
       <PageHeading title="Help" description="Short guides for learners, students and teachers." />
       <div className={styles.columns}>
-        <nav className={`stack ${styles.contents}`} aria-label="Help topics">
+        <nav className={`stack-tight ${styles.contents}`} aria-label="Help topics">
           {HELP_SECTIONS.map(({ title, topics }) => (
-            <div key={title}>
+            <div key={title} className="card">
               <p className="label">{title}</p>
               {topics.map((topic) => (
                 <a key={topic.id} href={`#${topic.id}`}>
+                  <topic.icon size={18} />
                   {topic.title}
                 </a>
               ))}

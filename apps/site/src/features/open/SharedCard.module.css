@@ -9,7 +9,6 @@
   text-align: center;
 
   > * {
-    justify-content: center;
     max-width: min(26rem, 100%);
   }
 }

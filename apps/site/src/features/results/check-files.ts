@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../../browser/yield-to-event-loop'
 import { checkMessage } from './check-message'
 import { detectFileFormat } from './mail/file-format'
 import { splitMbox } from './mail/split-mbox'
@@ -30,6 +31,7 @@ export async function checkFiles(
     for (const [messageIndex, message] of messages.entries()) {
       emails.push(...(await checkMessage(message, file.name)))
       onProgress?.((fileIndex + (messageIndex + 1) / messages.length) / files.length)
+      await yieldToEventLoop()
     }
   }
   return emails

@@ -20,7 +20,8 @@ export const VERDICT_TONES: Record<CheckedEmail['verdict'], Tone> = {
 }
 
 export const UNREADABLE_MESSAGES: Record<UnreadableEmail['reason'], string> = {
-  noResult: 'It holds no Tallyword result.',
+  noResult:
+    'It holds no Tallyword result. Look for a subject that starts with “Result” and the test code.',
   cutOff:
     'Its encoded part is missing or cut off. Use the whole e-mail, down to the last END line.',
   unsupportedVersion: 'It comes from a newer version of Tallyword. Reload this page and try again.',

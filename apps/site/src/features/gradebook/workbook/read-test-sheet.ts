@@ -10,6 +10,9 @@ import {
 import { readText, readTypedText, type SheetTable, type TableRow } from './read-table'
 import { getAnswerHeaders } from './write-test-sheet'
 
+// Only the start is matched: sorting rows and moving columns rewrite a formula's references.
+const GENERATED_FORMULA = /^(LOOKUP|IF\(TRIM)\(/
+
 export function readRowId(tableRow: TableRow): string {
   return readText(tableRow.getCell(TEST_COLUMNS.id.header)) ?? ''
 }
@@ -33,11 +36,16 @@ function readTeacherFields(tableRow: TableRow, row: GradedRow): GradebookRow {
   }
 }
 
-function findEditedScoreAddresses({ getCell }: TableRow, { result }: GradedRow): string[] {
-  return [
+/** Returns the addresses of edited scores, and of grade cells with the teacher's own formula. */
+function findOverwrittenAddresses({ getCell }: TableRow, { result }: GradedRow): string[] {
+  const scoreAddresses = [
     { cell: getCell(TEST_COLUMNS.score.header), value: result?.score ?? null },
     { cell: getCell(TEST_COLUMNS.itemCount.header), value: result?.answers.length ?? null },
   ].flatMap(({ cell, value }) => (cell && cell.value !== value ? cell.address : []))
+  const formulaAddresses = [TEST_COLUMNS.grade, TEST_COLUMNS.finalGrade]
+    .map(({ header }) => getCell(header))
+    .flatMap((cell) => (cell?.formula && !GENERATED_FORMULA.test(cell.formula) ? cell.address : []))
+  return [...scoreAddresses, ...formulaAddresses]
 }
 
 /** Returns the rows of `test` with the teacher's edits. A row missing from `table` is unchanged. */
@@ -59,7 +67,7 @@ export function readTestSheet(
     unreadRows.delete(row.id)
     rows.push(readTeacherFields(tableRow, row))
     omissions.push(
-      ...findEditedScoreAddresses(tableRow, row).map((address) => describeCell(table, address)),
+      ...findOverwrittenAddresses(tableRow, row).map((address) => describeCell(table, address)),
     )
   }
   for (const deletedRow of unreadRows.values()) {

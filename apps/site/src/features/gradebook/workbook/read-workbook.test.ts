@@ -60,7 +60,7 @@ describe('the copy saved by LibreOffice', () => {
       'Åse Berg': '5',
       'Benjamin Olsen': '2',
       'Chloé Martin': '4+',
-      'Farah Aziz': '3',
+      'Farah Aziz': '3-',
       Gro: '5',
     })
   })
@@ -141,6 +141,7 @@ test.each([
   ['The column “Average” in “Overview”', setCell('overview', 'C1', 'Average')],
   ['Row 4 in “Week 12 Animals”', setCell('sheet', 'A4', 'Eva')],
   ['What you typed in cell C2 in “Week 12 Animals”', setCell('sheet', 'C2', 20)],
+  ['What you typed in cell H2', setCell('sheet', 'H2', { formula: 'F2-1', result: 5 })],
   ['What you typed in cell B2 in “Overview”', setCell('overview', 'B2', 3)],
   [
     'The comment on cell A2 in “Week 12 Animals”',

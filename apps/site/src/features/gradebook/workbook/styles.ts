@@ -11,7 +11,7 @@ interface StyleOptions {
   numFmt?: string
 }
 
-// In this format a spreadsheet keeps typed text such as 007 or =1+1 as it is.
+// In this format a spreadsheet keeps typed text such as 007, =1+1 or the grade 4/5 as it is.
 const TEXT_FORMAT = '@'
 const PERCENTAGE_FORMAT = '0.0%'
 
@@ -58,7 +58,7 @@ export const CELL_STYLES = {
   percentage: createStyle({ horizontal: 'center', numFmt: PERCENTAGE_FORMAT }),
   dateTime: createStyle({ numFmt: 'yyyy-mm-dd hh:mm' }),
   finalGrade: createStyle({ horizontal: 'center', bold: true }),
-  override: createStyle(INPUT),
+  override: createStyle({ ...INPUT, numFmt: TEXT_FORMAT }),
   threshold: createStyle({ ...INPUT, numFmt: PERCENTAGE_FORMAT }),
   wrongAnswer: createStyle({ ...ERROR, strike: true, numFmt: TEXT_FORMAT, wrapText: true }),
   error: createStyle({ ...ERROR, bold: true, wrapText: true }),

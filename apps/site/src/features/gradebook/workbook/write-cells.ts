@@ -20,7 +20,7 @@ const HEADER_HEIGHT_PT = 34
 
 /** Returns a numeric grade as a number, so that the teacher's own formulas can average it. */
 export function convertGrade(grade: string): string | number {
-  return /^[1-9]\d?(\.\d?[1-9])?$/.test(grade) ? Number(grade) : grade
+  return /^\d$/.test(grade) ? Number(grade) : grade
 }
 
 /** exceljs computes nothing, and previewers show only the cached `result`. */

@@ -65,7 +65,9 @@ function createRowCells(test: PositionedTest, row: GradedRow, rowNumber: number)
   const override = getAddress('override')
   const percentageFormula = `${getAddress('score')}/${getAddress('itemCount')}`
   const gradeFormula = formatGradeLookup(test, getAddress('percentage'))
-  const finalGradeFormula = `IF(TRIM(${override})="",${result ? getAddress('grade') : '""'},${override})`
+  // The override cell holds text, so a single digit is converted as in convertGrade.
+  const overrideFormula = `IF(LEN(${override})=1,IFERROR(VALUE(${override}),${override}),${override})`
+  const finalGradeFormula = `IF(TRIM(${override})="",${result ? getAddress('grade') : '""'},${overrideFormula})`
 
   const cells: Record<ColumnKey, StyledCell> = {
     studentName: { value: row.studentName, style: CELL_STYLES.text },

@@ -26,7 +26,11 @@ test.each([
     'F2',
     { formula: "LOOKUP(E2,'Grade scales'!$D$2:$D$7,'Grade scales'!$C$2:$C$7)", result: 6 },
   ],
-  ['final grade', 'H2', { formula: 'IF(TRIM(G2)="",F2,G2)', result: 4 }],
+  [
+    'final grade',
+    'H2',
+    { formula: 'IF(TRIM(G2)="",F2,IF(LEN(G2)=1,IFERROR(VALUE(G2),G2),G2))', result: 4 },
+  ],
   ["start time on the device's clock", 'J2', new Date('2027-01-05T09:10Z')],
 ])('writes the %s to %s', async (_description, address, expectedValue) => {
   const sheet = await openTestSheet(RESULT, { override: '4' })

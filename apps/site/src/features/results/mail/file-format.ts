@@ -9,7 +9,7 @@ const HEADER_FIELD = /^[\w-]+:/
 const TRANSPORT_HEADER_FIELD = /^(content-type|message-id|mime-version|received):/im
 
 export function detectFileFormat(bytes: Uint8Array): FileFormat {
-  const sample = String.fromCharCode(...bytes.subarray(0, SAMPLE_BYTE_COUNT))
+  const sample = new TextDecoder('latin1').decode(bytes.subarray(0, SAMPLE_BYTE_COUNT))
   if (sample.startsWith(COMPOUND_FILE_SIGNATURE)) return 'msg'
   if (sample.startsWith(ZIP_SIGNATURE)) return 'zip'
   if (MBOX_SEPARATOR.test(sample)) return 'mbox'
