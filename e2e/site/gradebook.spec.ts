@@ -3,6 +3,18 @@ import { buildResult, NEXT_TEST } from '../../apps/site/test/results'
 import { expect, test } from '../support/test'
 import { chooseFiles, downloadFile, getRow, pressButton } from './actions'
 
+/** Navigates to Help, and returns the type of each dialog that the browser showed. */
+async function leavePage(page) {
+  const dialogTypes = []
+  page.on('dialog', (dialog) => {
+    dialogTypes.push(dialog.type())
+    return dialog.accept()
+  })
+  await page.getByRole('link', { name: 'Help' }).click()
+  await page.waitForURL('**/help/')
+  return dialogTypes
+}
+
 test.beforeEach(async ({ page }) => {
   await page.goto('gradebook/')
   await chooseFiles(page, await createClassFiles())
@@ -68,18 +80,11 @@ test('a result is removed after confirmation', async ({ page }) => {
 })
 
 test('leaving with changes that are not downloaded asks first', async ({ page }) => {
-  const dialogEvent = page.waitForEvent('dialog')
-
-  await page.close({ runBeforeUnload: true })
-
-  expect((await dialogEvent).type()).toBe('beforeunload')
+  expect(await leavePage(page)).toEqual(['beforeunload'])
 })
 
 test('leaving after a download does not ask', async ({ page }) => {
-  page.on('dialog', (dialog) => dialog.dismiss())
   await downloadFile(page, 'Download spreadsheet')
 
-  await page.getByRole('link', { name: 'Help' }).click()
-
-  await expect(page).toHaveTitle('Help · Tallyword')
+  expect(await leavePage(page)).toEqual([])
 })

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useReducer, useState } from 'react'
+import { useLayoutEffect, useMemo, useReducer, useState } from 'react'
 
 import { downloadFile } from '../../browser/download-file'
 import type { ReadFiles } from '../results/use-file-reader'
@@ -20,7 +20,7 @@ interface GradebookController {
 }
 
 function useLeaveConfirmation(isEnabled: boolean): void {
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isEnabled) return
     const requestConfirmation = (event: BeforeUnloadEvent): void => event.preventDefault()
     window.addEventListener('beforeunload', requestConfirmation)

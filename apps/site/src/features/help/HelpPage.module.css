@@ -32,9 +32,12 @@
   }
 
   .contents {
-    position: sticky;
-    top: var(--space-xl);
     font-size: var(--font-caption);
+
+    @media (height >= 46rem) {
+      position: sticky;
+      top: var(--space-lg);
+    }
 
     a {
       min-height: var(--space-xxl);
