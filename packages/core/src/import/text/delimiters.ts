@@ -12,11 +12,12 @@ export const DELIMITERS = {
 
 // Delimiters that have several spellings, or that must not match everywhere.
 const DELIMITER_PATTERNS = new Map<string, RegExp>([
-  [DELIMITERS.dash, /\s(?:--?|[‐‑‒–—―−])(?:\s|$)/g],
+  // Of two in a row, the first is a German plural ending: `das Zimmer, - - room`.
+  [DELIMITERS.dash, /\s(?:--?|[‐‑‒–—―−])(?:\s(?![-–] )|$)/g],
   [DELIMITERS.arrow, /--?>|=>|[→⇒]/g],
   [DELIMITERS.equals, /[=＝]/g],
-  // Not the colon of a URL scheme or of a time such as 12:00.
-  [DELIMITERS.colon, /(?<!\d):(?!\/\/)|:(?!\d|\/\/)|：/g],
+  // Not the colon of a URL scheme, a time such as 12:00, or a ratio such as I:E.
+  [DELIMITERS.colon, /:(?!\/\/|(?<=\d:)\d|(?<=\b[A-Z]:)[A-Z]\b)|：/g],
   ['  ', / {2,}/g],
 ])
 

@@ -1,7 +1,7 @@
 import { DELIMITERS } from './delimiters'
 import { isHeaderRow } from './header'
-import type { Line } from './lines'
-import { findCommonWidth, hasPair, type Row, splitRows } from './rows'
+import { type Line, replaceInLines } from './lines'
+import { countPairs, findCommonWidth, hasPair, type Row, splitRows } from './rows'
 
 const SAMPLE_LINE_COUNT = 50
 const SAMPLE_LINE_LENGTH = 2000
@@ -13,8 +13,13 @@ const QUOTED_TEXT = /"[^"]*"/g
 const WEB_ADDRESS = /https?:\/\/[^\s;,|?]*(?:\?[^\s;]*)?/gi
 // A tab beside another delimiter only aligns the columns, as in `dog<tab>= hund`.
 const ALIGNMENT_TAB = /(?:[;:=,|]|\s[-–—]) ?\t|\t[;:=|–—-]\s/
-// A repeated or spaced symbol (Quizlet takes any), aligning spaces, or a hyphen without spaces.
-const IMPROVISED_DELIMITER = /([/#*@~$%+])\1+| [/~>#] |(?<=\S) {2}|[-–—]/g
+// A repeated or spaced symbol (Quizlet takes any), aligning spaces, a hyphen without spaces, or
+// the comma, semicolon or space of a Chinese, Japanese or Arabic keyboard.
+const UNCOMMON_DELIMITER = /([/#*@~$%+])\1+| [/~>#] |(?<=\S) {2}|[-–—，、；،؛\u3000]/g
+// As in `0,9 %`, `135 - 145` and `>= 30`.
+const NUMERIC_PUNCTUATION = /\d(?:,| [-–] )(?=\d)|[<>]=/g
+// As in `big, large`, `stor; svær` and `go - went - gone`.
+const SERIES_PUNCTUATION = /(?<=\S)[,;] | [-–] (?=.* [-–] )| [-–] (?<= [-–] .* [-–] )/g
 
 export function sampleLines(lines: Line[]): Line[] {
   return lines
@@ -29,26 +34,42 @@ export function detectDelimiter(lines: Line[]): string | undefined {
     const [firstRow, secondRow] = splitRows(sample.slice(0, 2), delimiter)
     return firstRow && isHeaderRow(firstRow) && firstRow.cells.length === secondRow?.cells.length
   })
-  return headerDelimiter ?? findBestDelimiter(sample.map(maskLiteralText))
+  return headerDelimiter ?? findBestDelimiter(maskText(maskText(sample, QUOTED_TEXT), WEB_ADDRESS))
 }
 
-/** Hides the parts of a line in which no character is a delimiter. */
-function maskLiteralText({ lineNumber, text }: Line): Line {
-  return { lineNumber, text: text.replace(QUOTED_TEXT, '_').replace(WEB_ADDRESS, '_') }
+/** Hides the matches of `pattern`, so that none of their characters counts as a delimiter. */
+function maskText(lines: Line[], pattern: RegExp): Line[] {
+  return replaceInLines(lines, pattern, '_')
 }
 
 function findBestDelimiter(lines: Line[]): string | undefined {
-  const candidates = [...Object.values(DELIMITERS), ...findImprovisedDelimiters(lines)].map(
+  const candidates = [...Object.values(DELIMITERS), ...findUncommonDelimiters(lines)].map(
     (delimiter) => ({ delimiter, score: scoreDelimiter(lines, delimiter) }),
   )
   const bestScore = Math.max(...candidates.map(({ score }) => score))
-  return candidates.find(({ score }) => score > 0 && score >= bestScore * TIE_RATIO)?.delimiter
+  const tiedDelimiters = candidates
+    .filter(({ score }) => score > 0 && score >= bestScore * TIE_RATIO)
+    .map(({ delimiter }) => delimiter)
+  return breakTie(tiedDelimiters, lines)
+}
+
+/** Returns the first of `delimiters` that is more than punctuation inside a prompt or an answer. */
+function breakTie(delimiters: string[], lines: Line[]): string | undefined {
+  const commonDelimiters = Object.values(DELIMITERS).filter((value) => delimiters.includes(value))
+  if (commonDelimiters.length < 2) return delimiters[0]
+  const findDelimiter = (maskedLines: Line[]): string | undefined =>
+    commonDelimiters.find((value) => countPairs(maskedLines, value) >= maskedLines.length / 2)
+
+  // The first line may be a title.
+  const withoutNumbers = maskText(lines.length > 1 ? lines.slice(1) : lines, NUMERIC_PUNCTUATION)
+  const withoutSeries = maskText(withoutNumbers, SERIES_PUNCTUATION)
+  return findDelimiter(withoutSeries) ?? findDelimiter(withoutNumbers) ?? delimiters[0]
 }
 
 /** Returns those in the middle line that split most lines into exactly two cells. */
-function findImprovisedDelimiters(lines: Line[]): string[] {
+function findUncommonDelimiters(lines: Line[]): string[] {
   const middleLine = lines[Math.floor(lines.length / 2)]
-  return [...new Set(middleLine?.text.match(IMPROVISED_DELIMITER))].filter((delimiter) => {
+  return [...new Set(middleLine?.text.match(UNCOMMON_DELIMITER))].filter((delimiter) => {
     const { width, rowCount } = findCommonWidth(splitRows(lines, delimiter).filter(hasPair))
     return width === 2 && rowCount >= 2 && rowCount > lines.length / 2
   })

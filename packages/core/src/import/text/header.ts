@@ -3,7 +3,7 @@ import { TRANSLATED_LANGUAGE_NAMES } from './language-names'
 import { countFilledCells, type Row } from './rows'
 
 /** What a column name stands for: one side of a pair, or a language. */
-export interface ColumnMeaning {
+interface ColumnMeaning {
   side?: 'prompt' | 'answer'
   languageCode?: string
 }
@@ -17,10 +17,12 @@ export interface Header {
 // A word and its translations are on the same side, so a pair such as `word;ord` is no header.
 const PROMPT_NAMES = `prompt term terms front question questions word words phrase expression source
   vocabulary abbreviation ord begrep uttrykk glose gloser forside spørsmål forkortelse wort begriff
-  vokabel vorderseite frage abkürzung palabra término frase anverso pregunta abreviatura`
+  vokabel vorderseite frage abkürzung palabra término frase anverso pregunta abreviatura
+  medical prefix suffix fagord faguttrykk fachbegriff`
 const ANSWER_NAMES = `answer answers definition definitions back translation translations meaning
   meanings target explanation svar definisjon bakside oversettelse betydning forklaring antwort
-  rückseite übersetzung bedeutung erklärung respuesta definición reverso traducción significado`
+  rückseite übersetzung bedeutung erklärung respuesta definición reverso traducción significado
+  description beskrivelse beschreibung descripción`
 
 const MAX_NAME_LENGTH = 40
 const PARENTHESIZED_TEXT = /\(.*\)/

@@ -29,16 +29,29 @@ function hasContent(lineText: string): boolean {
   return lineText !== '' && CONTENT_CHARACTER.test(lineText) && !HORIZONTAL_RULE.test(lineText)
 }
 
-/** Splits a Quizlet export that has semicolons instead of line breaks: `dog,hund;cat,katt;`. */
-export function splitSingleLineExport(lines: Line[], maxLineCount: number): Line[] {
+export function replaceInLines(lines: Line[], pattern: RegExp, replacement: string): Line[] {
+  return lines.map(({ lineNumber, text }) => ({
+    lineNumber,
+    text: text.replace(pattern, replacement),
+  }))
+}
+
+/** Splits a list on one line, as in `dog = hund, cat = katt, …` or Quizlet's `dog,hund;cat,katt;`. */
+export function splitSingleLineList(lines: Line[], maxLineCount: number): Line[] {
   const [line] = lines
   if (!line || lines.length > 1) return lines
-  const segments = line.text.split(';', maxLineCount)
-  const records = segments.filter(hasContent)
-  // Two segments with commas are one pair, as in `yes, please;ja, takk`.
-  const cellDelimiters = segments.length > 2 ? ['\t', ','] : ['\t']
-  const isExport = cellDelimiters.some((delimiter) =>
-    records.every((record) => record.includes(delimiter)),
+  const segments = [';', ',']
+    .map((separator) => line.text.split(separator, maxLineCount))
+    .find(isPairSequence)
+  return (
+    segments?.filter(hasContent).map((text) => ({ lineNumber: line.lineNumber, text })) ?? lines
   )
-  return isExport ? records.map((text) => ({ lineNumber: line.lineNumber, text })) : lines
+}
+
+function isPairSequence(segments: string[]): boolean {
+  if (segments.length < 2) return false
+  // Two segments with commas are one pair, as in `yes, please;ja, takk`.
+  const delimiters = segments.length > 2 ? ['\t', ',', ' - ', ' – ', '=', ': '] : ['\t']
+  const records = segments.filter(hasContent)
+  return delimiters.some((delimiter) => records.every((record) => record.includes(delimiter)))
 }

@@ -11,10 +11,13 @@ const ANY_TAG = /<\/?[a-z][^<>]*>/gi
 // Anki before 2.1.54 writes HTML without declaring it. A tag that is a whole cell is a word.
 const UNDECLARED_HTML = /[^\s>](?:<br ?\/?>|<\/(?:div|span|font|b|i)>|&nbsp;)|<img src=/
 
-const MARKDOWN_BOLD_PROMPT = /^(\| ?)?\*\*([^*]+)\*\*/
+// Markdown's `**dog**` and WhatsApp's `*dog*`. The anchors leave a quoted cell unchanged.
+const BOLD_PROMPT = /^(\| ?)?(\*\*?)([^*]*[^*\s])\2(?!\p{L})/u
+const BOLD_ANSWER = /(\s)(\*\*?)([^*\s][^*]*)\2\s*$/
 
-export function removeMarkdownBold({ lineNumber, text }: Line): Line {
-  return { lineNumber, text: text.replace(MARKDOWN_BOLD_PROMPT, '$1$2') }
+export function removeBoldMarkers(line: Line): Line {
+  if (!line.text.includes('*')) return line
+  return { ...line, text: line.text.replace(BOLD_PROMPT, '$1$3').replace(BOLD_ANSWER, '$1$3') }
 }
 
 /** Removes Anki's sound tags and HTML. Text that cannot be an Anki export is left as it is. */

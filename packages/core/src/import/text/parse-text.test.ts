@@ -38,6 +38,15 @@ describe('the same three pairs', () => {
     ['bullets', 'Animals\n• dog: hund\n• bear: bjørn\n• cat: katt'],
     ['hyphens as bullets and delimiters', '- dog - hund\n- bear - bjørn\n- cat - katt'],
     ['Markdown bold', '1. **dog**: hund\n2. **bear:** bjørn\n3. **cat**: katt'],
+    ['bold answers', 'dog - **hund**\nbear - **bjørn**\ncat - **katt**'],
+    ["WhatsApp's bold", '*dog* - hund\n*bear* - bjørn\n*cat* - katt'],
+    ['lettered lines', 'a) dog - hund\nb) bear - bjørn\nc) cat - katt'],
+    ['checkboxes', '- [ ] dog - hund\n- [x] bear - bjørn\n- [ ] cat - katt'],
+    ['Chinese commas', 'dog，hund\nbear，bjørn\ncat，katt'],
+    ['Arabic semicolons', 'dog؛hund\nbear؛bjørn\ncat؛katt'],
+    ['ideographic spaces', 'dog\u3000hund\nbear\u3000bjørn\ncat\u3000katt'],
+    ['commas between the pairs', 'dog - hund, bear - bjørn, cat - katt'],
+    ['semicolons between the pairs', 'dog=hund; bear=bjørn; cat=katt'],
     ['e-mail quoting', '> Animals\n>\n> dog;hund\n> bear;bjørn\n> cat;katt'],
     ['a named row number column', 'No,English,Norwegian\n1,dog,hund\n2,bear,bjørn\n3,cat,katt'],
     ['an unnamed row number column', '1\tdog\thund\n2\tbear\tbjørn\n3\tcat\tkatt'],
@@ -135,6 +144,28 @@ describe('the first pair', () => {
   })
 })
 
+test.each([
+  ['go: went, gone\nsee: saw, seen', ['go', 'went, gone']],
+  ['go, went, gone: gå\nsee, saw, seen: se', ['go, went, gone', 'gå']],
+  ['go - went - gone = gå\nsee - saw - seen = se', ['go - went - gone', 'gå']],
+  ['go - went; gå - gikk\nsee - saw; se - så', ['go - went', 'gå - gikk']],
+  ['big - stor; svær\nsmall - liten; lille', ['big', 'stor; svær']],
+  ['big;stor - svær\nsmall;liten - lille', ['big', 'stor - svær']],
+  ['MI: heart attack, infarction', ['MI', 'heart attack, infarction']],
+  ['NaCl 0,9 %: saltvann\nGlukose 5,0 %: sukkervann', ['NaCl 0,9 %', 'saltvann']],
+  ['Kalium; 3,5\nKalsium; 2,2', ['Kalium', '3,5']],
+  ['Potassium: 3.5 - 5.0\nSodium: 135 - 145', ['Potassium', '3.5 - 5.0']],
+  ['Potassium, 3.5 - 5.0\nSodium, 135 - 145', ['Potassium', '3.5 - 5.0']],
+  ['BMI >= 30: obesity\nBMI <= 18: underweight', ['BMI >= 30', 'obesity']],
+  ['I:E ratio: in to out\nBP: blood pressure', ['I:E ratio', 'in to out']],
+  ['> 38 °C - fever\n> 100 bpm - tachycardia', ['> 38 °C', 'fever']],
+  ['hyper-, over\nhypo-, under', ['hyper-', 'over']],
+  ['das Zimmer, - - room\nder Hund, -e - dog', ['das Zimmer, -', 'room']],
+  ['Week 3: pets\ndog, hund', ['dog', 'hund']],
+])('tells the delimiter from the punctuation in %j', (text, expectedPair) => {
+  expect(parse(text).pairs[0]).toEqual(expectedPair)
+})
+
 test('joins the lines of a quoted cell', () => {
   expect(parse('go;"går\ngikk"\ndog;hund').pairs).toEqual([
     ['go', 'går gikk'],
@@ -186,12 +217,15 @@ describe('the title', () => {
 })
 
 describe('the header', () => {
-  test.each(['Term;Definition', 'FRONT;BACK', '"begriff";"uebersetzung"', 'Spanish;Meaning'])(
-    '%s is left out of the items',
-    (header) => {
-      expect(parse(`${header}\ndog;hund`).pairs).toEqual([['dog', 'hund']])
-    },
-  )
+  test.each([
+    'Term;Definition',
+    'FRONT;BACK',
+    '"begriff";"uebersetzung"',
+    'Spanish;Meaning',
+    'Medical term;Description',
+  ])('%s is left out of the items', (header) => {
+    expect(parse(`${header}\ndog;hund`).pairs).toEqual([['dog', 'hund']])
+  })
 
   test.each([
     'ENGELSK;NORSK\ndog;hund',
@@ -202,6 +236,12 @@ describe('the header', () => {
     'level;en;no\nA1;dog;hund',
   ])('sets the languages in %j', (text) => {
     expect(parse(text).languagePair).toEqual({ promptLang: 'en', answerLang: 'no' })
+  })
+
+  test('is left out where a section repeats it', () => {
+    const text = 'Unit 1\nTerm;Meaning\ndog;hund\nbear;bjørn\nUnit 2\nTerm;Meaning\ncat;katt'
+
+    expect(parse(text).pairs).toEqual(ANIMALS)
   })
 
   test('is reported with every column', () => {

@@ -6,9 +6,9 @@ import { DELIMITERS } from './delimiters'
 import { detectDelimiter } from './detect-delimiter'
 import { readDirectives } from './directives'
 import { collectItems } from './items'
-import { splitLines, splitSingleLineExport } from './lines'
+import { splitLines, splitSingleLineList } from './lines'
 import { removeListMarkers } from './list-markers'
-import { removeAnkiMarkup, removeMarkdownBold } from './markup'
+import { removeAnkiMarkup, removeBoldMarkers } from './markup'
 import { hasPair, isFilledCell, splitRows } from './rows'
 import { splitSections } from './sections'
 import { mergeSurplusCells } from './two-columns'
@@ -26,11 +26,11 @@ export function parseText(
   source: TextSource,
   overrides: Partial<TextLayout> = {},
 ): ImportedWordList | ImportError {
-  const allLines = splitSingleLineExport(splitLines(source.text, MAX_LINE_COUNT), MAX_LINE_COUNT)
+  const allLines = splitSingleLineList(splitLines(source.text, MAX_LINE_COUNT), MAX_LINE_COUNT)
   if (allLines.length === MAX_LINE_COUNT) return TOO_MANY_ITEMS
 
   const directives = readDirectives(allLines)
-  const lines = removeListMarkers(allLines.slice(directives.lineCount)).map(removeMarkdownBold)
+  const lines = removeListMarkers(allLines.slice(directives.lineCount)).map(removeBoldMarkers)
   const delimiter =
     overrides.delimiter ?? directives.delimiter ?? detectDelimiter(lines) ?? DELIMITERS.semicolon
   const rawRows = splitRows(lines, delimiter).filter(({ cells }) => !cells.every(isBlankText))

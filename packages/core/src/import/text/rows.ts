@@ -78,6 +78,10 @@ export function hasPair(row: Row): boolean {
   return countFilledCells(row) >= 2
 }
 
+export function countPairs(lines: Line[], delimiter: string): number {
+  return splitRows(lines, delimiter).filter(hasPair).length
+}
+
 /** Returns the most common number of cells, the smaller on a tie, and how many rows have it. */
 export function findCommonWidth(rows: Row[]): { width: number; rowCount: number } {
   const rowCounts = new Map<number, number>()

@@ -22,7 +22,11 @@ export function splitSections(rows: Row[], chosenRole: FirstLineRole | undefined
     case 'item':
       return { firstLineRole, bodyRows: rows }
     case 'header':
-      return { firstLineRole, header: readHeader(firstRow), bodyRows: laterRows }
+      return {
+        firstLineRole,
+        header: readHeader(firstRow),
+        bodyRows: removeHeaderRows(rows, firstRow),
+      }
     case 'title': {
       const firstPairRow = laterRows.find(hasPair)
       const headerRow = firstPairRow && isHeaderRow(firstPairRow) ? firstPairRow : undefined
@@ -30,10 +34,18 @@ export function splitSections(rows: Row[], chosenRole: FirstLineRole | undefined
         firstLineRole,
         title: readTitle(firstRow),
         header: headerRow && readHeader(headerRow),
-        bodyRows: laterRows.filter((row) => row !== headerRow),
+        bodyRows: headerRow ? removeHeaderRows(laterRows, headerRow) : laterRows,
       }
     }
   }
+}
+
+/** Removes `headerRow`, and each repetition of it under a section heading. */
+function removeHeaderRows(rows: Row[], headerRow: Row): Row[] {
+  return rows.filter((row, index) => {
+    const previousRow = rows[index - 1]
+    return row.text !== headerRow.text || (previousRow !== undefined && hasPair(previousRow))
+  })
 }
 
 function detectRole(row: Row): FirstLineRole {
