@@ -3,6 +3,8 @@ import { createTextSchema, getLanguageName, normalizeStoredText, resolveDeviceLa
 describe('normalizeStoredText', () => {
   test.each([
     ['trims and collapses whitespace', '  ice \u00A0 cream ', 'ice cream'],
+    ['collapses plain spaces', 'ice  cream ', 'ice cream'],
+    ['removes a soft hyphen', 'is\u00ADkrem', 'iskrem'],
     ['replaces a line break with a space', 'går\r\ngikk', 'går gikk'],
     ['composes combining marks', 'bla\u030A', 'blå'],
     ['removes the dictation placeholder', 'hund\uFFFC', 'hund'],
