@@ -23,6 +23,7 @@ const MAIL_CLIENT_CHANGES = [
   ['zero-width spaces', (body) => body.replace(/\w{4}/g, '$&\u200B')],
   ['a direction mark on each line', (body) => body.replace(/^/gm, '\u200F')],
   ['decomposed accents', (body) => body.normalize('NFD')],
+  ['a link target after a date', (body) => body.replace('2027-01-05', '$&<tel:2027-01-05>')],
   ['a banner and a footer', (body) => `CAUTION: external sender\n------\n${body}-- \nMs Dahl`],
   ['a reply that quotes a second copy', (body) => `${body}\n${quoteLines(body)}`],
 ]
@@ -36,6 +37,7 @@ const HOSTILE_TEXTS = [
   'Result AAAAAAAA Kari',
   'Ola [External]',
   '<b>=1+1</b>',
+  '<https://school.example>',
   '\u202Eكلب\u200F 12',
   'a ≯ b \uD83D',
 ]
@@ -87,6 +89,8 @@ test.each([
   '転送：Result  K7QM2XPD\r\n Åse\u00A0Berg',
   'Result K7QM2XPD Åse Berg (fwd)',
   'Result K7QM2XPD Åse Berg [External]',
+  'Result K7QM2XPD Åse Berg (External) [SEC=OFFICIAL]',
+  '[Fwd: Result K7QM2XPD Åse Berg]',
   'Result overview for class 7B',
 ])('accepts the subject %j', async (subject) => {
   const { body } = await createResultEmail(buildTestResult(), digestSha256)

@@ -80,6 +80,19 @@ describe('an edited plain part', () => {
     expect((await verifyEdit(editBody)).differences).toHaveLength(count)
   })
 
+  test.each(['Score: 3/3', 'Deviations: none', '4. cat | katt | katt | correct'])(
+    'reports "%s" outside the markers',
+    async (line) => {
+      expect((await verifyEdit((body) => `${line}\n${body}`)).status).toBe('altered')
+    },
+  )
+
+  test('reports a right-to-left override at the start of a line', async () => {
+    const { differences } = await verifyEdit((body) => body.replace('2/3', '\n\u202E2/3'))
+
+    expect(differences).toMatchObject([{ location: 'Score' }])
+  })
+
   test('reports a removed plain part', async () => {
     expect((await verifyEdit((body) => body.replace(PLAIN_PART, ''))).differences).toEqual([
       { location: 'Number of readable parts', claimedText: '0', actualText: '1' },
@@ -91,6 +104,9 @@ test.each([
   ['Result K7QM2XPD Ola Li', true],
   ['Result K7QM2XPD Åse Bergen', true],
   ['Result AAAAAAAA Åse Berg', false],
+  ['Result K7QM2XPD åse berg', false],
+  ['Result K7QM2XPD Åse Berg - late', false],
+  ['Result K7QM2XPD Åse Berg (3/3)', false],
 ])('reports the subject "%s"', async (subject, isBlockOfAnotherStudent) => {
   expect(await verifyEdit((body) => body, `Fwd: ${subject}`)).toMatchObject({
     differences: [

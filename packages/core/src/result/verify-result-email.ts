@@ -1,4 +1,5 @@
 import { decodeSignedBlocks, findBlocks, type DigestSha256 } from '../encoding'
+import { foldForSearch } from '../word-list'
 import { formatPlainPart, formatSubject } from './create-result-email'
 import { escapeStudentName } from './escape-text'
 import { findPlainDifferences, type ResultDifference } from './find-differences'
@@ -39,14 +40,28 @@ export type ResultVerification =
     })
   | (ResultClaims & { status: 'unreadable'; reason: UnreadableReason })
 
-function getClaimedNames(plainParts: PlainLine[][], subject: ResultSubject | null): string[] {
+// What a teacher adds after the name when forwarding: "Åse Berg - late".
+const SUBJECT_NOTE = /(?: [-–([]|,).*/
+
+/** Returns the first name in the e-mail that is not that of the encoded block's student. */
+function findOtherStudentName(
+  plainParts: PlainLine[][],
+  subject: ResultSubject | null,
+  result: TestResult,
+): string | undefined {
+  const ownName = foldForSearch(escapeStudentName(result.studentName))
+  const isOwnName = (name: string): boolean => isSameMailText(foldForSearch(name), ownName)
   const names = plainParts.map((lines) => getFieldValue(lines, 'Student'))
-  return [...names, subject?.studentName].filter((name): name is string => Boolean(name))
+  if (subject && !isOwnName(subject.studentName.replace(SUBJECT_NOTE, ''))) {
+    names.push(subject.studentName)
+  }
+  return names.find((name) => name && !isOwnName(name))
 }
 
 function getClaims(plainParts: PlainLine[][], subject: ResultSubject | null): ResultClaims {
   return {
-    claimedStudentName: getClaimedNames(plainParts, subject)[0] ?? null,
+    claimedStudentName:
+      getFieldValue(plainParts.flat(), 'Student') || (subject?.studentName ?? null),
     claimedTestCode: getFieldValue(plainParts.flat(), 'Test code') ?? subject?.testCode ?? null,
   }
 }
@@ -94,7 +109,7 @@ export async function verifyResultEmail(
         isBlockOfAnotherStudent: false,
       }
     }
-    const isUnrelated = blocks.length === 0 && plainParts.length === 0
+    const isUnrelated = blocks.length === 0 && !getFieldValue(plainParts.flat(), 'Student')
     return { ...claims, status: 'unreadable', reason: isUnrelated ? 'noResult' : 'cutOff' }
   }
 
@@ -105,9 +120,7 @@ export async function verifyResultEmail(
   ]
   if (differences.length === 0) return { status: 'verified', result }
 
-  const otherStudentName = getClaimedNames(plainParts, subject).find(
-    (name) => !isSameMailText(name, escapeStudentName(result.studentName)),
-  )
+  const otherStudentName = findOtherStudentName(plainParts, subject, result)
   return {
     status: 'altered',
     result,

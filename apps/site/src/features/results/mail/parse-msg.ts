@@ -4,8 +4,6 @@ import { getMessageBodies } from './message-bodies'
 import type { MailMessage } from './types'
 
 const NON_UNICODE_BODY_TAG = 0x1000001e
-// Outlook derives the plain body from the HTML, and appends each link's target to its text.
-const LINK_TARGET = / ?<(?:https?|mailto|tel):[^<>\s]*>/g
 
 /** Such a body is in the code page of the saving PC, and garbled text would be read as an edit. */
 function rejectNonUnicodeBody(_fields: unknown, tag: number): void {
@@ -20,7 +18,7 @@ export function parseMsg(bytes: Uint8Array): MailMessage {
   return {
     subject,
     bodies: body
-      ? [body.replace(LINK_TARGET, '')]
+      ? [body]
       : getMessageBodies(body, bodyHtml ?? new TextDecoder('utf-8', { fatal: true }).decode(html)),
     attachments: attachments
       // A link to a cloud file is an attachment with no content.
