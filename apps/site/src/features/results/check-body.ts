@@ -4,6 +4,7 @@ import {
   splitResultEmail,
   verifyResultEmail,
 } from '@tallyword/core'
+import { Buffer } from 'buffer'
 
 import { digestSha256 } from '../../browser/digest-sha256'
 import type { CheckedEmail, ReadableEmail } from './types'
@@ -14,9 +15,7 @@ type ReadableVerification = Exclude<ResultVerification, { status: 'unreadable' }
 
 async function createFingerprint({ subject = '', body }: ReceivedEmail): Promise<string> {
   const digest = await digestSha256(new TextEncoder().encode((subject + body).replace(/\s/g, '')))
-  return Array.from(digest.subarray(0, FINGERPRINT_BYTE_COUNT), (byte) =>
-    byte.toString(16).padStart(2, '0'),
-  ).join('')
+  return Buffer.from(digest).toString('hex', 0, FINGERPRINT_BYTE_COUNT)
 }
 
 function attributeResult(

@@ -6,26 +6,14 @@ import type { CheckedEmail } from './types'
 
 const MAX_ATTACHMENT_DEPTH = 10
 
-type MessageParser = (bytes: Uint8Array) => MailMessage | Promise<MailMessage>
-
 function parseText(bytes: Uint8Array): MailMessage {
   // Without `fatal`, text in another encoding would be garbled and then reported as changed.
   return { bodies: [new TextDecoder('utf-8', { fatal: true }).decode(bytes)], attachments: [] }
 }
 
-async function loadParser(format: FileFormat): Promise<MessageParser> {
-  if (format === 'msg') return (await import('./mail/parse-msg')).parseMsg
-  return format === 'eml' ? parseEml : parseText
-}
-
-/** Returns null if `bytes` is invalid. Rejects only if the parser cannot be loaded. */
-async function parseMessage(bytes: Uint8Array, format: FileFormat): Promise<MailMessage | null> {
-  const parseBytes = await loadParser(format)
-  try {
-    return await parseBytes(bytes)
-  } catch {
-    return null
-  }
+async function parseMessage(bytes: Uint8Array, format: FileFormat): Promise<MailMessage> {
+  if (format === 'msg') return (await import('./mail/parse-msg')).parseMsg(bytes)
+  return format === 'eml' ? parseEml(bytes) : parseText(bytes)
 }
 
 function isResultEmail(email: CheckedEmail): boolean {
