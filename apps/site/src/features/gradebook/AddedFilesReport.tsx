@@ -18,12 +18,17 @@ function summarizeFiles({ workbookTests, emails }: GradebookFiles): string {
     .join(' ')
 }
 
-export function AddedFilesReport({ addedFiles }: { addedFiles: GradebookFiles[] }): ReactElement {
+interface AddedFilesReportProps {
+  addedFiles: GradebookFiles[]
+  conflicts: readonly string[]
+}
+
+export function AddedFilesReport({ addedFiles, conflicts }: AddedFilesReportProps): ReactElement {
   const latestFiles = addedFiles.at(-1)
   const summary = latestFiles && summarizeFiles(latestFiles)
   const skippedItems = latestFiles?.skippedItems ?? []
   // Omissions apply to the next download, so adding more e-mails does not clear them.
-  const omissions = [...new Set(addedFiles.flatMap((files) => files.omissions))]
+  const omissions = [...new Set(addedFiles.flatMap((files) => files.omissions).concat(conflicts))]
 
   return (
     <>

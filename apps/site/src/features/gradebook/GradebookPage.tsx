@@ -34,6 +34,7 @@ export function GradebookPage(): ReactElement {
     tests,
     hasUnsavedChanges,
     addedFiles,
+    conflicts,
     downloadStatus,
     readFiles,
     editTest,
@@ -70,7 +71,7 @@ export function GradebookPage(): ReactElement {
         </Banner>
       )}
       <DropZone title="Drop result e-mails, and your gradebook" readFiles={readFiles} />
-      <AddedFilesReport addedFiles={addedFiles} />
+      <AddedFilesReport addedFiles={addedFiles} conflicts={conflicts} />
       {isEmpty ? (
         <>
           <AcceptedFormats currentPage="gradebook" />

@@ -13,6 +13,7 @@ interface GradebookController {
   hasUnsavedChanges: boolean
   /** The content of each drop, oldest first. */
   addedFiles: GradebookFiles[]
+  conflicts: readonly string[]
   downloadStatus: 'idle' | 'pending' | 'failed'
   readFiles: ReadFiles
   editTest: (testCode: string, edit: TestEdit) => void
@@ -29,7 +30,7 @@ function useLeaveConfirmation(isEnabled: boolean): void {
 }
 
 export function useGradebook(): GradebookController {
-  const [{ gradebook, hasUnsavedChanges }, dispatch] = useReducer(
+  const [{ gradebook, hasUnsavedChanges, conflicts }, dispatch] = useReducer(
     reduceGradebook,
     INITIAL_GRADEBOOK_STATE,
   )
@@ -62,6 +63,7 @@ export function useGradebook(): GradebookController {
     tests,
     hasUnsavedChanges,
     addedFiles,
+    conflicts,
     downloadStatus,
     readFiles,
     editTest: (testCode, edit) => dispatch({ ...edit, testCode }),

@@ -2,7 +2,7 @@ import { z } from 'zod'
 
 export const GRADE_SCALE_KINDS = ['sixBest', 'oneBest', 'letters', 'passFail'] as const
 
-export type GradeScaleKind = (typeof GRADE_SCALE_KINDS)[number]
+type GradeScaleKind = (typeof GRADE_SCALE_KINDS)[number]
 
 export const gradeScaleSchema = z.object({
   kind: z.enum(GRADE_SCALE_KINDS),

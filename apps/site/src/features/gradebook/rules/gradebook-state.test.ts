@@ -105,6 +105,24 @@ describe('adding a workbook', () => {
     ])
   })
 
+  test('keeps its override although the same e-mail was downloaded later without it', async () => {
+    const state = await addWorkbook(
+      download(await addResults([RESULT]), 2000),
+      { override: '5' },
+      1000,
+    )
+
+    expect(getRows(state)).toMatchObject([{ override: '5' }])
+  })
+
+  test('names its note when a later edit of the row replaces it', async () => {
+    const state = download(editRow(await addResults([RESULT]), RESULT, { override: '3' }), 2000)
+
+    const { conflicts } = await addWorkbook(state, { note: 'Late' }, 1000)
+
+    expect(conflicts).toEqual(['The earlier note “Late” for Åse Berg'])
+  })
+
   test('leaves no unsaved changes on an empty page', async () => {
     expect((await addWorkbook(INITIAL_GRADEBOOK_STATE, {}, 1000)).hasUnsavedChanges).toBe(false)
   })

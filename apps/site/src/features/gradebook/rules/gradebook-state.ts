@@ -1,6 +1,6 @@
 import type { ReadableEmail } from '../../results/types'
 import type { GradeScale } from './grade-scale'
-import { addEmails, markSaved, mergeTests } from './merge'
+import { addEmails, describeConflicts, markSaved, mergeTests } from './merge'
 import type { Gradebook, GradebookTest, TeacherFields } from './types'
 
 export type TestEdit =
@@ -20,12 +20,15 @@ interface GradebookState {
   /** Applied again after a workbook is added, so that it cannot overwrite them. */
   unsavedEdits: readonly GradebookEdit[]
   hasUnsavedChanges: boolean
+  /** Overrides and notes that gave way to another copy of their row, in the teacher's words. */
+  conflicts: readonly string[]
 }
 
 export const INITIAL_GRADEBOOK_STATE: GradebookState = {
   gradebook: [],
   unsavedEdits: [],
   hasUnsavedChanges: false,
+  conflicts: [],
 }
 
 function editTest(test: GradebookTest, edit: TestEdit): GradebookTest {
@@ -33,12 +36,14 @@ function editTest(test: GradebookTest, edit: TestEdit): GradebookTest {
     case 'editRow':
       return {
         ...test,
-        rows: test.rows.map((row) => (row.id === edit.rowId ? { ...row, ...edit.fields } : row)),
+        rows: test.rows.map((row) =>
+          row.id === edit.rowId ? { ...row, ...edit.fields, isEdited: true } : row,
+        ),
       }
     case 'removeRow':
       return { ...test, rows: test.rows.filter((row) => row.id !== edit.rowId) }
     case 'setScale':
-      return { ...test, scale: edit.scale }
+      return { ...test, scale: edit.scale, isEdited: true }
   }
 }
 
@@ -55,10 +60,16 @@ function isFromSeveralWorkbooks(gradebook: Gradebook): boolean {
 export function reduceGradebook(state: GradebookState, action: GradebookAction): GradebookState {
   switch (action.type) {
     case 'addFiles': {
-      const mergedTests = mergeTests([...state.gradebook, ...action.workbookTests])
-      const gradebook = addEmails(state.unsavedEdits.reduce(applyEdit, mergedTests), action.emails)
+      const tests = [...state.gradebook, ...action.workbookTests]
+      const mergedTests = state.unsavedEdits.reduce(applyEdit, mergeTests(tests))
+      const gradebook = addEmails(mergedTests, action.emails)
       const hasNewContent = action.emails.length > 0 || isFromSeveralWorkbooks(gradebook)
-      return { ...state, gradebook, hasUnsavedChanges: state.hasUnsavedChanges || hasNewContent }
+      return {
+        ...state,
+        gradebook,
+        hasUnsavedChanges: state.hasUnsavedChanges || hasNewContent,
+        conflicts: [...state.conflicts, ...describeConflicts(tests, mergedTests)],
+      }
     }
     case 'markDownloaded':
       // A change made while the workbook was being written is not in the download.
@@ -66,6 +77,7 @@ export function reduceGradebook(state: GradebookState, action: GradebookAction):
       return { ...INITIAL_GRADEBOOK_STATE, gradebook: markSaved(state.gradebook, action.savedAt) }
     default:
       return {
+        ...state,
         gradebook: applyEdit(state.gradebook, action),
         // A removal is not applied again, so adding the row's file brings the row back.
         unsavedEdits:

@@ -2,7 +2,7 @@ import { getOwnResult } from '../../results/own-result'
 import type { ReadableEmail } from '../../results/types'
 import { createGradeScale } from './grade-scale'
 import { gradeTests } from './grade-tests'
-import type { Gradebook, GradebookRow, GradebookTest, Saved } from './types'
+import type { Gradebook, GradebookRow, GradebookTest, Revision } from './types'
 
 function mergeByKey<Value>(
   values: readonly Value[],
@@ -17,15 +17,18 @@ function mergeByKey<Value>(
   return [...valuesByKey.values()]
 }
 
-/** On equal times `incoming` is the downloaded workbook, possibly edited in a spreadsheet. */
-function pickNewer<Value extends Saved>(current: Value, incoming: Value): Value {
-  return incoming.savedAt > 0 && incoming.savedAt >= current.savedAt ? incoming : current
+/** An edited value wins, so that a workbook rebuilt from the e-mails alone erases nothing. */
+function selectRevision<Value extends Revision>(current: Value, incoming: Value): Value {
+  if (incoming.savedAt === 0) return current
+  if (current.isEdited !== incoming.isEdited) return current.isEdited ? current : incoming
+  // On equal times `incoming` is the downloaded workbook, possibly edited in a spreadsheet.
+  return incoming.savedAt >= current.savedAt ? incoming : current
 }
 
 function mergeRows(current: GradebookRow, incoming: GradebookRow): GradebookRow {
   // One changed copy flags the attempt, whichever copy was added first.
   const verdict = current.verdict === 'unchanged' ? incoming.verdict : current.verdict
-  return { ...pickNewer(current, incoming), verdict }
+  return { ...selectRevision(current, incoming), verdict }
 }
 
 /** Joins the tests that share a test code, and within each the rows that share an id. */
@@ -34,10 +37,24 @@ export function mergeTests(tests: readonly GradebookTest[]): Gradebook {
     tests,
     (test) => test.testCode,
     (current, incoming) => ({
-      ...pickNewer(current, incoming),
+      ...selectRevision(current, incoming),
       rows: current.rows.concat(incoming.rows),
     }),
   ).map((test) => ({ ...test, rows: mergeByKey(test.rows, (row) => row.id, mergeRows) }))
+}
+
+/** Describes each override or note of `tests` that `mergedTests` has replaced. */
+export function describeConflicts(tests: Gradebook, mergedTests: Gradebook): string[] {
+  const mergedRows = new Map(mergedTests.flatMap((test) => test.rows.map((row) => [row.id, row])))
+  return tests
+    .flatMap((test) => test.rows)
+    .flatMap((row) =>
+      (['override', 'note'] as const)
+        .filter(
+          (field) => row[field] && row[field].trim() !== mergedRows.get(row.id)?.[field].trim(),
+        )
+        .map((field) => `The earlier ${field} “${row[field]}” for ${row.studentName}`),
+    )
 }
 
 function createRow(email: ReadableEmail): GradebookRow {
@@ -50,6 +67,7 @@ function createRow(email: ReadableEmail): GradebookRow {
     override: '',
     note: '',
     savedAt: 0,
+    isEdited: false,
   }
 }
 
@@ -64,6 +82,7 @@ export function addEmails(gradebook: Gradebook, emails: readonly ReadableEmail[]
       scale,
       rows: [createRow(email)],
       savedAt: 0,
+      isEdited: latestTest?.isEdited ?? false,
     })),
   ])
 }

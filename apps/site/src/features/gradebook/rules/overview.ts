@@ -1,7 +1,7 @@
 import { compareByStudentName, getStudentKey } from './student-name'
 import type { GradedRow, GradedTest } from './types'
 
-export interface OverviewStudent {
+interface OverviewStudent {
   studentName: string
   rowsByTestCode: Map<string, GradedRow>
 }

@@ -10,12 +10,14 @@ export interface TeacherFields {
   note: string
 }
 
-export interface Saved {
+export interface Revision {
   /** When the workbook that holds this value was written, or 0 if none holds it. */
   savedAt: number
+  /** Whether the teacher has ever changed the row's fields, or the test's scale. */
+  isEdited: boolean
 }
 
-export interface GradebookRow extends TeacherFields, Saved {
+export interface GradebookRow extends TeacherFields, Revision {
   /** The attempt's id, or for an unscored row the fingerprint of its e-mail. */
   id: string
   verdict: Verdict
@@ -23,7 +25,7 @@ export interface GradebookRow extends TeacherFields, Saved {
   result: TestResult | null
 }
 
-export interface GradebookTest extends Saved {
+export interface GradebookTest extends Revision {
   testCode: string
   scale: GradeScale
   rows: GradebookRow[]

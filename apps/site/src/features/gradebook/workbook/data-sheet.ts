@@ -12,16 +12,18 @@ const FORMAT_VERSION = 1
 // A cell holds at most 32,767 characters.
 const CHUNK_LENGTH = 30_000
 
+const revisionFields = { savedAt: z.number(), isEdited: z.boolean().default(true) }
+
 const snapshotSchema = z.array(
   z.object({
     testCode: z.string(),
     sheetName: z.string(),
-    savedAt: z.number(),
+    ...revisionFields,
     scale: gradeScaleSchema,
     rows: z.array(
       z.object({
         id: z.string(),
-        savedAt: z.number(),
+        ...revisionFields,
         verdict: z.enum(VERDICTS),
         result: testResultSchema.nullable(),
         studentName: z.string(),

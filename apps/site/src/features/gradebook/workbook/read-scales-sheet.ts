@@ -22,7 +22,7 @@ function readThreshold({ getCell }: TableRow): number {
   return convertToPercentage(Number(readText(getCell(SCALE_COLUMNS.minPercentage.header)) || NaN))
 }
 
-/** Returns the scale of each test whose thresholds in `table` are valid, by test code. */
+/** Returns the scale of each test whose thresholds in `table` are edited and valid, by test code. */
 export function readScalesSheet(
   table: SheetTable,
   tests: readonly GradedTest[],
@@ -39,6 +39,8 @@ export function readScalesSheet(
       unreadRows.delete(row)
       return { ...step, minPercentage: readThreshold(row) }
     })
+    if (steps.every((step, index) => step.minPercentage === test.scale.steps[index]?.minPercentage))
+      continue
     const scale = { ...test.scale, steps }
     if (isGradeScaleValid(scale)) scales.set(test.testCode, scale)
     else omissions.push(describeThresholds(test.name))

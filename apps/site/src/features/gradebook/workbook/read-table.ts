@@ -54,6 +54,8 @@ export function readTable(sheet: Worksheet, keyHeader: string): SheetTable | nul
 }
 
 export function readText(cell: Cell | undefined): string | undefined {
+  // A spreadsheet turns a typed date into a value, whose `text` would be `Date.toString()`.
+  if (cell?.value instanceof Date) return cell.value.toISOString().slice(0, 10)
   // `text` throws for an empty cell of a merged range.
   return cell?.value === null ? '' : cell?.text.trim()
 }

@@ -7,11 +7,9 @@ import {
   findOwnColumnsAndComments,
   type Omission,
 } from './omissions'
+import { findOverwrittenCells } from './overwritten-cells'
 import { readText, readTypedText, type SheetTable, type TableRow } from './read-table'
 import { getAnswerHeaders } from './write-test-sheet'
-
-// Only the start is matched: sorting rows and moving columns rewrite a formula's references.
-const GENERATED_FORMULA = /^(LOOKUP|IF\(TRIM)\(/
 
 export function readRowId(tableRow: TableRow): string {
   return readText(tableRow.getCell(TEST_COLUMNS.id.header)) ?? ''
@@ -28,24 +26,11 @@ function readOverride({ getCell }: TableRow, row: GradedRow): string {
 }
 
 function readTeacherFields(tableRow: TableRow, row: GradedRow): GradebookRow {
-  return {
-    ...row,
-    studentName: readText(tableRow.getCell(TEST_COLUMNS.studentName.header)) || row.studentName,
-    override: readOverride(tableRow, row),
-    note: readText(tableRow.getCell(TEST_COLUMNS.note.header)) ?? row.note,
-  }
-}
-
-/** Returns the addresses of edited scores, and of grade cells with the teacher's own formula. */
-function findOverwrittenAddresses({ getCell }: TableRow, { result }: GradedRow): string[] {
-  const scoreAddresses = [
-    { cell: getCell(TEST_COLUMNS.score.header), value: result?.score ?? null },
-    { cell: getCell(TEST_COLUMNS.itemCount.header), value: result?.answers.length ?? null },
-  ].flatMap(({ cell, value }) => (cell && cell.value !== value ? cell.address : []))
-  const formulaAddresses = [TEST_COLUMNS.grade, TEST_COLUMNS.finalGrade]
-    .map(({ header }) => getCell(header))
-    .flatMap((cell) => (cell?.formula && !GENERATED_FORMULA.test(cell.formula) ? cell.address : []))
-  return [...scoreAddresses, ...formulaAddresses]
+  const studentName = readText(tableRow.getCell(TEST_COLUMNS.studentName.header)) || row.studentName
+  const override = readOverride(tableRow, row)
+  const note = readText(tableRow.getCell(TEST_COLUMNS.note.header)) ?? row.note
+  const isEdited = row.isEdited || studentName !== row.studentName || override !== '' || note !== ''
+  return { ...row, studentName, override, note, isEdited }
 }
 
 /** Returns the rows of `test` with the teacher's edits. A row missing from `table` is unchanged. */
@@ -67,7 +52,9 @@ export function readTestSheet(
     unreadRows.delete(row.id)
     rows.push(readTeacherFields(tableRow, row))
     omissions.push(
-      ...findOverwrittenAddresses(tableRow, row).map((address) => describeCell(table, address)),
+      ...findOverwrittenCells(tableRow, test, row).map(({ address }) =>
+        describeCell(table, address),
+      ),
     )
   }
   for (const deletedRow of unreadRows.values()) {

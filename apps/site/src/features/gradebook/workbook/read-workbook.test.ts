@@ -5,6 +5,7 @@ import { readFixture } from '../../../../test/fixtures'
 import { addFiles, addResults, editRow, openWorkbook } from '../../../../test/gradebooks'
 import { buildResult, NEXT_TEST } from '../../../../test/results'
 import { gradeTests } from '../rules/grade-tests'
+import { mergeTests } from '../rules/merge'
 import { readWorkbook } from './read-workbook'
 import { writeWorkbook } from './write-workbook'
 
@@ -107,11 +108,29 @@ test.each([
     ({ sheet }) => sheet.spliceColumns(9, 1),
     { studentName: 'Ben', note: 'Late' },
   ],
+  [
+    'a date typed as a note',
+    ({ sheet }) => Object.assign(sheet.getCell('I2'), { value: new Date('2027-01-05'), style: {} }),
+    { studentName: 'Ali', note: '2027-01-05' },
+  ],
   ['a deleted row', ({ sheet }) => sheet.spliceRows(2, 1), { studentName: 'Ali', result: ALI }],
 ])('reads a row after %s', async (_description, editWorkbook, expectedFields) => {
   const { gradebook } = await readEditedWorkbook(editWorkbook)
 
   expect(gradebook[0].rows).toContainEqual(expect.objectContaining(expectedFields))
+})
+
+test('keeps spreadsheet edits when a later workbook was built from the e-mails alone', async () => {
+  const { gradebook } = await readEditedWorkbook(({ sheet, scales }) => {
+    sheet.getCell('A2').value = 'Ali Khan'
+    scales.getCell('D7').value = 0.96
+  })
+  const laterBytes = await writeWorkbook((await addResults([ALI, BEN])).gradebook, 2000)
+  const laterWorkbook = await readWorkbook(new Blob([laterBytes]))
+
+  const mergedTests = mergeTests([...gradebook, ...laterWorkbook.gradebook])
+
+  expect(getFinalGrades(mergedTests)).toEqual({ 'Ali Khan': '5', Ben: '5' })
 })
 
 test('reads a renamed sheet with a title above its header', async () => {
@@ -142,6 +161,14 @@ test.each([
   ['Row 4 in “Week 12 Animals”', setCell('sheet', 'A4', 'Eva')],
   ['What you typed in cell C2 in “Week 12 Animals”', setCell('sheet', 'C2', 20)],
   ['What you typed in cell H2', setCell('sheet', 'H2', { formula: 'F2-1', result: 5 })],
+  ['What you typed in cell F2', setCell('sheet', 'F2', { formula: 'LOOKUP(E2,X1:X6)-1' })],
+  ['What you typed in cell E3', setCell('sheet', 'E3', 0.95)],
+  ['What you typed in cell E2', setCell('sheet', 'E2', { formula: '(C2+1)/D2', result: 1 })],
+  ['What you typed in cell I2', setCell('sheet', 'I2', { text: 'Essay', hyperlink: 'essay.pdf' })],
+  ['What you typed in cell J2', setCell('sheet', 'J2', 'Retake')],
+  ['What you typed in cell K2', setCell('sheet', 'K2', 'Fire alarm')],
+  ['What you typed in cell L2', setCell('sheet', 'L2', 'Talked to him')],
+  ['What you typed in cell M2', setCell('sheet', 'M2', 'hund (accepted)')],
   ['What you typed in cell B2 in “Overview”', setCell('overview', 'B2', 3)],
   [
     'The comment on cell A2 in “Week 12 Animals”',

@@ -62,10 +62,11 @@ function applySheetEdits(workbook: Workbook, snapshot: Snapshot): WorkbookConten
     const rowEdits = table && readTestSheet(table, test)
     knownSheets.add(table?.sheet)
     omissions.push(...(rowEdits?.omissions ?? [describeRemoval(`“${test.name}”`)]))
+    const editedScale = scaleEdits?.scales.get(test.testCode)
     return {
       ...test,
       rows: rowEdits?.rows ?? test.rows,
-      scale: scaleEdits?.scales.get(test.testCode) ?? test.scale,
+      ...(editedScale && { scale: editedScale, isEdited: true }),
     }
   })
   const ownSheets = sheets.filter((sheet) => !knownSheets.has(sheet))

@@ -59,6 +59,14 @@ function createAnswerCell(answer: ResultAnswer, columnPrompt: string | undefined
   }
 }
 
+/** Returns the text cells that end a row: Deviations, Check, and one for each answer. */
+export function createReportCells({ referenceResult }: GradedTest, row: GradedRow): StyledCell[] {
+  const answerCells = (row.result?.answers ?? []).map((answer, index) =>
+    createAnswerCell(answer, referenceResult?.answers[index]?.prompt),
+  )
+  return [createDeviationsCell(row.result), createVerdictCell(row), ...answerCells]
+}
+
 function createRowCells(test: PositionedTest, row: GradedRow, rowNumber: number): StyledCell[] {
   const { result } = row
   const getAddress = (key: ColumnKey): string => `${TEST_COLUMNS[key].letter}${rowNumber}`
@@ -69,7 +77,7 @@ function createRowCells(test: PositionedTest, row: GradedRow, rowNumber: number)
   const overrideFormula = `IF(LEN(${override})=1,IFERROR(VALUE(${override}),${override}),${override})`
   const finalGradeFormula = `IF(TRIM(${override})="",${result ? getAddress('grade') : '""'},${overrideFormula})`
 
-  const cells: Record<ColumnKey, StyledCell> = {
+  const cells: Record<Exclude<ColumnKey, 'deviations' | 'verdict'>, StyledCell> = {
     studentName: { value: row.studentName, style: CELL_STYLES.text },
     id: { value: row.id, style: CELL_STYLES.number },
     score: { value: result?.score, style: CELL_STYLES.number },
@@ -89,13 +97,8 @@ function createRowCells(test: PositionedTest, row: GradedRow, rowNumber: number)
     },
     note: { value: row.note, style: CELL_STYLES.text },
     startedAt: { value: result && getLocalStartDate(result), style: CELL_STYLES.dateTime },
-    deviations: createDeviationsCell(result),
-    verdict: createVerdictCell(row),
   }
-  const answerCells = (result?.answers ?? []).map((answer, index) =>
-    createAnswerCell(answer, test.referenceResult?.answers[index]?.prompt),
-  )
-  return [...Object.values(cells), ...answerCells]
+  return [...Object.values(cells), ...createReportCells(test, row)]
 }
 
 export function addTestSheet(workbook: Workbook, test: PositionedTest): void {
