@@ -1,5 +1,5 @@
 /** Each page's directory, relative to the site's root. */
-export const PAGE_PATHS = {
+const PAGE_PATHS = {
   wordLists: '',
   open: 'open/',
   check: 'check/',

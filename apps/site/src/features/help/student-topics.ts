@@ -9,7 +9,7 @@ export const STUDENT_TOPICS: HelpTopic[] = [
     title: 'Take a class test',
     steps: [
       'Open the file or link from your teacher, and type your name.',
-      'Lock the device to Tallyword. On iPad and iPhone, triple-click the top, side or Home button. On Android, tap Lock now.',
+      'Lock the device to Tallyword. On iPad and iPhone, triple-click the top, side or Home button and start Guided Access. On Android, tap Lock now.',
       'Start the test and answer each word. You cannot go back.',
       'When you finish, the app sends your result. End the lock, then practise the words you missed.',
     ],
@@ -22,7 +22,7 @@ export const STUDENT_TOPICS: HelpTopic[] = [
     introduction: 'Your answers are saved on the device, so nothing is lost.',
     definitions: {
       'No connection':
-        'The app sends the result when it is open and back online. Settings shows the results that are waiting.',
+        'The app sends the result when it is open and back online. Settings › Results queue shows the results that are waiting.',
       'Your own phone':
         'End the lock, then send the result with your mail app or share it as a file. Leave the text as it is: your teacher can see any change.',
     },

@@ -29,7 +29,7 @@ export const TEACHER_TOPICS: HelpTopic[] = [
       'Create an account that is used for nothing else. Never use your own.',
       'For Gmail, turn on 2-Step Verification and create an app password.',
       'On each tablet, open Settings › Sending account in Tallyword. Choose the provider, enter the address and password, and save.',
-      'Tap Send a test e-mail, and check that it arrives.',
+      'Under “Send a test to”, enter your own address. Tap Send a test e-mail, and check that it arrives.',
     ],
     note: 'The provider must offer SMTP with SSL/TLS, usually on port 465. Microsoft 365 and iCloud do not, but you can receive results at any address.',
   },
