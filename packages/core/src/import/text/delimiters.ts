@@ -16,8 +16,10 @@ const DELIMITER_PATTERNS = new Map<string, RegExp>([
   [DELIMITERS.dash, /\s(?:--?|[‐‑‒–—―−])(?:\s(?![-–] )|$)/g],
   [DELIMITERS.arrow, /--?>|=>|[→⇒]/g],
   [DELIMITERS.equals, /[=＝]/g],
-  // Not the colon of a URL scheme, a time such as 12:00, or a ratio such as I:E.
-  [DELIMITERS.colon, /:(?!\/\/|(?<=\d:)\d|(?<=\b[A-Z]:)[A-Z]\b)|：/g],
+  // Not the comma inside a number, if the line also has one with a space: `1 g, 1,000 mg`.
+  [DELIMITERS.comma, /,(?!(?<=\d,)\d(?:.{0,200}, |(?<=, .{0,200})))/g],
+  // Not the colon of a URL scheme, a time such as 12:00, or a prompt such as `I:E ratio: …`.
+  [DELIMITERS.colon, /:(?!\/\/|(?<=\d:)\d|\S.{0,200}: )|：/g],
   ['  ', / {2,}/g],
 ])
 

@@ -18,8 +18,15 @@ const ALIGNMENT_TAB = /(?:[;:=,|]|\s[-–—]) ?\t|\t[;:=|–—-]\s/
 const UNCOMMON_DELIMITER = /([/#*@~$%+])\1+| [/~>#] |(?<=\S) {2}|[-–—，、；،؛\u3000]/g
 // As in `0,9 %`, `135 - 145` and `>= 30`.
 const NUMERIC_PUNCTUATION = /\d(?:,| [-–] )(?=\d)|[<>]=/g
-// As in `big, large`, `stor; svær` and `go - went - gone`.
-const SERIES_PUNCTUATION = /(?<=\S)[,;] | [-–] (?=.* [-–] )| [-–] (?<= [-–] .* [-–] )/g
+// As in `big, large` and `stor; svær`, or a dash or colon that repeats, as in `go - went - gone`.
+const SERIES_PUNCTUATION = /(?<=\S)[,;] |( [-–] |: )(?:(?=.*\1)|(?<=\1.*\1))/g
+
+interface Candidate {
+  delimiter: string
+  score: number
+  hasTitle: boolean
+  isPunctuation: boolean
+}
 
 export function sampleLines(lines: Line[]): Line[] {
   return lines
@@ -44,13 +51,18 @@ function maskText(lines: Line[], pattern: RegExp): Line[] {
 
 function findBestDelimiter(lines: Line[]): string | undefined {
   const candidates = [...Object.values(DELIMITERS), ...findUncommonDelimiters(lines)].map(
-    (delimiter) => ({ delimiter, score: scoreDelimiter(lines, delimiter) }),
+    (delimiter) => scoreDelimiter(lines, delimiter),
   )
   const bestScore = Math.max(...candidates.map(({ score }) => score))
-  const tiedDelimiters = candidates
-    .filter(({ score }) => score > 0 && score >= bestScore * TIE_RATIO)
+  const tiedCandidates = candidates.filter(
+    ({ score }) => score > 0 && score >= bestScore * TIE_RATIO,
+  )
+  // Punctuation in every later answer does not turn the first pair into a title.
+  const hasFirstPair = tiedCandidates.some(({ hasTitle }) => !hasTitle)
+  const delimiters = tiedCandidates
+    .filter(({ hasTitle, isPunctuation }) => !(hasFirstPair && hasTitle && isPunctuation))
     .map(({ delimiter }) => delimiter)
-  return breakTie(tiedDelimiters, lines)
+  return breakTie(delimiters, lines)
 }
 
 /** Returns the first of `delimiters` that is more than punctuation inside a prompt or an answer. */
@@ -76,16 +88,17 @@ function findUncommonDelimiters(lines: Line[]): string[] {
 }
 
 /** Gives one point for each row that is split, and another if it has the most common width. */
-function scoreDelimiter(lines: Line[], delimiter: string): number {
+function scoreDelimiter(lines: Line[], delimiter: string): Candidate {
   const rows = splitRows(lines, delimiter).filter(hasPair)
-  if (delimiter === DELIMITERS.tab && rows.every(({ text }) => ALIGNMENT_TAB.test(text))) return 0
+  const isAlignment =
+    delimiter === DELIMITERS.tab && rows.every(({ text }) => ALIGNMENT_TAB.test(text))
   // Leaving a title unsplit is as consistent as splitting it.
-  const isFirstLineUnsplit = rows.length >= 2 && rows[0]?.lineNumber !== lines[0]?.lineNumber
-  const titleScore = isFirstLineUnsplit && !isPunctuation(delimiter, rows) ? 2 : 0
-  return rows.length + findCommonWidth(rows).rowCount + titleScore
+  const hasTitle = rows.length >= 2 && rows[0]?.lineNumber !== lines[0]?.lineNumber
+  const score = isAlignment ? 0 : rows.length + findCommonWidth(rows).rowCount + (hasTitle ? 2 : 0)
+  return { delimiter, score, hasTitle, isPunctuation: isSentencePunctuation(delimiter, rows) }
 }
 
 /** True if `delimiter` is always written as in a sentence, with a space only after it. */
-function isPunctuation(delimiter: string, rows: Row[]): boolean {
+function isSentencePunctuation(delimiter: string, rows: Row[]): boolean {
   return rows.every(({ text }) => text.includes(`${delimiter} `) && !text.includes(` ${delimiter}`))
 }

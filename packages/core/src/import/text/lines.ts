@@ -40,18 +40,12 @@ export function replaceInLines(lines: Line[], pattern: RegExp, replacement: stri
 export function splitSingleLineList(lines: Line[], maxLineCount: number): Line[] {
   const [line] = lines
   if (!line || lines.length > 1) return lines
-  const segments = [';', ',']
-    .map((separator) => line.text.split(separator, maxLineCount))
-    .find(isPairSequence)
-  return (
-    segments?.filter(hasContent).map((text) => ({ lineNumber: line.lineNumber, text })) ?? lines
-  )
-}
-
-function isPairSequence(segments: string[]): boolean {
-  if (segments.length < 2) return false
-  // Two segments with commas are one pair, as in `yes, please;ja, takk`.
-  const delimiters = segments.length > 2 ? ['\t', ',', ' - ', ' – ', '=', ': '] : ['\t']
+  const segments = line.text.split(line.text.includes(';') ? ';' : ',', maxLineCount)
   const records = segments.filter(hasContent)
-  return delimiters.some((delimiter) => records.every((record) => record.includes(delimiter)))
+  // Two segments with commas are one pair, as in `yes, please;ja, takk`.
+  const cellDelimiters = segments.length > 2 ? ['\t', ',', ' - ', ' – ', '=', ': '] : ['\t']
+  const isList = cellDelimiters.some((delimiter) =>
+    records.every((record) => record.includes(delimiter)),
+  )
+  return isList ? records.map((text) => ({ lineNumber: line.lineNumber, text })) : lines
 }

@@ -144,7 +144,7 @@ describe('the first pair', () => {
   })
 })
 
-test.each([
+describe.each([
   ['go: went, gone\nsee: saw, seen', ['go', 'went, gone']],
   ['go, went, gone: gå\nsee, saw, seen: se', ['go, went, gone', 'gå']],
   ['go - went - gone = gå\nsee - saw - seen = se', ['go - went - gone', 'gå']],
@@ -161,9 +161,16 @@ test.each([
   ['> 38 °C - fever\n> 100 bpm - tachycardia', ['> 38 °C', 'fever']],
   ['hyper-, over\nhypo-, under', ['hyper-', 'over']],
   ['das Zimmer, - - room\nder Hund, -e - dog', ['das Zimmer, -', 'room']],
-  ['Week 3: pets\ndog, hund', ['dog', 'hund']],
-])('tells the delimiter from the punctuation in %j', (text, expectedPair) => {
-  expect(parse(text).pairs[0]).toEqual(expectedPair)
+  ['Note: wet; Merk: vått\nTime: noon; Tid: middag', ['Note: wet', 'Merk: vått']],
+  ['1 g, 1,000 mg\n1 L, 1,000 mL', ['1 g', '1,000 mg']],
+])('the delimiter of %j', (text, expectedPair) => {
+  test('is told from punctuation', () => {
+    expect(parse(text).pairs[0]).toEqual(expectedPair)
+  })
+
+  test('is told from punctuation under a title', () => {
+    expect(parse(`Week 3\n${text}`).pairs[0]).toEqual(expectedPair)
+  })
 })
 
 test('joins the lines of a quoted cell', () => {
@@ -202,6 +209,7 @@ describe('the title', () => {
       'Animals;\r\n;\r\nEnglish;Norwegian\r\ndog;hund',
       'Animals',
     ],
+    ['a line with a colon above one pair', 'Week 3: pets\ndog, hund', 'Week 3: pets'],
     ['a Markdown heading', '## Animals\ndog - hund', 'Animals'],
     ["Anki's deck", '#separator:tab\n#deck:Norsk::Pets\ndog\thund', 'Norsk: Pets'],
     ['the file name', 'dog;hund\ncat;katt', 'week 3'],
