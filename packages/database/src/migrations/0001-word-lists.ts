@@ -39,10 +39,34 @@ export const WORD_LISTS_MIGRATION = `
     started_at INTEGER NOT NULL,
     last_answered_at INTEGER NOT NULL,
     correct_count INTEGER NOT NULL CHECK (correct_count >= 0),
-    wrong_count INTEGER NOT NULL CHECK (wrong_count >= 0)
+    wrong_count INTEGER NOT NULL CHECK (wrong_count >= 0),
+    UNIQUE (list_id, started_at)
   ) STRICT;
 
   CREATE INDEX practice_sessions_by_list ON practice_sessions (list_id, last_answered_at);
+
+  -- Inserting into this view updates the item and the session in one atomic statement. Feedback
+  -- waits for the write, and an explicit transaction would need three times the native calls.
+  CREATE VIEW practice_answers
+    (item_id, owed_count, total_miss_count, is_correct, list_id, mode, started_at, answered_at)
+  AS SELECT NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL WHERE FALSE;
+
+  CREATE TRIGGER record_practice_answer INSTEAD OF INSERT ON practice_answers BEGIN
+    UPDATE items SET
+      owed_count = NEW.owed_count,
+      total_miss_count = NEW.total_miss_count,
+      last_run_started_at = iif(NEW.mode = 'all', NEW.started_at, last_run_started_at)
+    WHERE id = NEW.item_id;
+
+    INSERT INTO practice_sessions
+      (list_id, mode, started_at, last_answered_at, correct_count, wrong_count)
+    VALUES
+      (NEW.list_id, NEW.mode, NEW.started_at, NEW.answered_at, NEW.is_correct, NOT NEW.is_correct)
+    ON CONFLICT (list_id, started_at) DO UPDATE SET
+      last_answered_at = excluded.last_answered_at,
+      correct_count = correct_count + excluded.correct_count,
+      wrong_count = wrong_count + excluded.wrong_count;
+  END;
 
   CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),

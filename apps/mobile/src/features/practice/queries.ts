@@ -4,10 +4,9 @@ import {
   getListWithItems,
   recordPracticeAnswer,
   type ListWithItems,
-  type PracticeSession,
 } from '@tallyword/database'
 import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
-import { useEffect, useId, useRef } from 'react'
+import { useEffect, useId, useState } from 'react'
 
 import { useDependencies } from '../../platform/dependencies'
 import { useDatabase } from '../../providers/database-context'
@@ -37,17 +36,13 @@ export function useStoredItem(itemId: string | undefined): Item | null | undefin
  * the pending state of one would render the screen again before each feedback.
  */
 export function useRecordAnswer(
-  listId: string,
   mode: PracticeMode,
-): (itemId: string, isCorrect: boolean) => Promise<void> {
+): (item: Item, isCorrect: boolean) => Promise<void> {
   const database = useDatabase()
   const { clock } = useDependencies()
-  const sessionRef = useRef<PracticeSession>(null)
-  return async (itemId, isCorrect) => {
-    const now = clock.getWallTimeMs()
-    const session = sessionRef.current ?? { id: null, listId, mode, startedAt: now }
-    sessionRef.current = await recordPracticeAnswer(database, { session, itemId, isCorrect }, now)
-  }
+  const [session] = useState(() => ({ mode, startedAt: clock.getWallTimeMs() }))
+  return (item, isCorrect) =>
+    recordPracticeAnswer(database, { session, item, isCorrect }, clock.getWallTimeMs())
 }
 
 /** Refreshes the counts on the list screens once, in place of a refetch after each answer. */

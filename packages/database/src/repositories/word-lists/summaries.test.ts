@@ -52,8 +52,8 @@ test('orders lists by their latest change or answer', async () => {
   await seedWordList(database, { title: 'Old' }, 2000)
   await seedWordList(database, { title: 'New' }, 4000)
   const [item] = await getItems(database, listId)
-  const session = { id: null, listId, mode: 'all', startedAt: 1500 }
-  await recordPracticeAnswer(database, { session, itemId: item.id, isCorrect: true }, 3000)
+  const session = { mode: 'all', startedAt: 1500 }
+  await recordPracticeAnswer(database, { session, item, isCorrect: true }, 3000)
 
   expect(await getWordListSummaries(database)).toMatchObject([
     { title: 'New' },

@@ -50,7 +50,7 @@ interface PracticeRunController {
 
 export function usePracticeRun({ mode, list, items }: RunOptions): PracticeRunController {
   const { matchingOptions } = useSettings()
-  const recordAnswer = useRecordAnswer(list.id, mode)
+  const recordAnswer = useRecordAnswer(mode)
   const [state, setState] = useState<RunState>(() => ({
     run: startRun(mode, items, Math.random),
     listItems: items,
@@ -89,7 +89,7 @@ export function usePracticeRun({ mode, list, items }: RunOptions): PracticeRunCo
     const { answerLang } = languagePair
     const comparison = { givenAnswer, expectedAnswer: item.answer, answerLang, matchingOptions }
     const isCorrect = isAnswerCorrect(comparison)
-    await recordAnswer(item.id, isCorrect)
+    await recordAnswer(item, isCorrect)
     setState((currentState) => showFeedback(currentState, comparison, isCorrect))
     void notificationAsync(
       isCorrect ? NotificationFeedbackType.Success : NotificationFeedbackType.Error,
