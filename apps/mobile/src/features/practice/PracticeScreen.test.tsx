@@ -101,13 +101,13 @@ describe('submitting', () => {
     expect(input).toHaveDisplayValue('')
   })
 
-  test.each([20, 2000])('an answer in a list of %i items runs 5 statements', async (itemCount) => {
+  test.each([20, 2000])('an answer in a list of %i items runs 1 statement', async (itemCount) => {
     const { device } = await openRun('Practise', buildNumberedPairs(itemCount))
     const initialStatementCount = device.database.driver.getStatementCount()
 
     await answerQuestions('rev')
 
-    expect(device.database.driver.getStatementCount() - initialStatementCount).toBe(5)
+    expect(device.database.driver.getStatementCount() - initialStatementCount).toBe(1)
   })
 })
 
