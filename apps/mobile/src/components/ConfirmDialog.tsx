@@ -1,13 +1,15 @@
 import type { JSX, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
-import { Modal, Portal } from 'react-native-paper'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { useKeyboardDismissal } from '../hooks/use-keyboard-dismissal'
-import { radii, spacing, useColors } from '../theme'
+import { radii, spacing } from '../theme'
 import { Button } from './Button'
 import { ButtonRow } from './ButtonRow'
+import { Modal } from './Modal'
 import { Text } from './Text'
+
+const MAX_WIDTH = 400
 
 interface ConfirmDialogProps {
   isVisible: boolean
@@ -21,7 +23,6 @@ interface ConfirmDialogProps {
   children?: ReactNode
 }
 
-/** Drawn inside the app's window: a native dialog takes the focus, which a class test would log. */
 export function ConfirmDialog({
   isVisible,
   title,
@@ -34,46 +35,41 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): JSX.Element {
   const { t } = useTranslation()
-  const colors = useColors()
-  useKeyboardDismissal(isVisible)
+  const insets = useSafeAreaInsets()
+  const windowSize = useWindowDimensions()
+  const width = Math.min(MAX_WIDTH, windowSize.width - 2 * spacing.lg)
+  const maxHeight = windowSize.height - insets.top - insets.bottom - 2 * spacing.lg
   return (
-    <Portal>
-      <Modal
-        visible={isVisible}
-        onDismiss={onCancel}
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={styles.wrapper}
-        contentContainerStyle={styles.container}
-      >
-        <View
-          role="alertdialog"
-          aria-label={title}
-          style={[styles.dialog, { backgroundColor: colors.surface }]}
-        >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            <Text color="onSurfaceVariant">{message}</Text>
-            {children}
-          </ScrollView>
-          <ButtonRow>
-            <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
-            <Button
-              variant={isDestructive ? 'destructive' : 'primary'}
-              label={confirmLabel}
-              onPress={onConfirm}
-            />
-          </ButtonRow>
-        </View>
-      </Modal>
-    </Portal>
+    <Modal
+      isVisible={isVisible}
+      onDismiss={onCancel}
+      wrapperStyle={styles.wrapper}
+      surfaceStyle={styles.surface}
+    >
+      <View role="alertdialog" aria-label={title} style={[styles.dialog, { width, maxHeight }]}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text color="onSurfaceVariant">{message}</Text>
+          {children}
+        </ScrollView>
+        <ButtonRow>
+          <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+          <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            onPress={onConfirm}
+          />
+        </ButtonRow>
+      </View>
+    </Modal>
   )
 }
 
 const styles = StyleSheet.create({
-  wrapper: { alignItems: 'center', padding: spacing.lg },
-  container: { width: '100%', maxWidth: 400, maxHeight: '100%', shadowOpacity: 0 },
-  dialog: { flexShrink: 1, gap: spacing.xl, padding: spacing.xl, borderRadius: radii.sheet },
+  wrapper: { alignItems: 'center' },
+  surface: { borderRadius: radii.sheet },
+  dialog: { gap: spacing.xl, padding: spacing.xl },
   content: { gap: spacing.sm },
 })

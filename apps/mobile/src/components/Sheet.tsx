@@ -3,13 +3,14 @@ import type { JSX, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
-import { Modal, Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { useKeyboardDismissal } from '../hooks/use-keyboard-dismissal'
-import { radii, spacing, useColors } from '../theme'
+import { radii, spacing } from '../theme'
 import { IconButton } from './IconButton'
+import { Modal } from './Modal'
 import { Text } from './Text'
+
+const MAX_WIDTH = 560
 
 interface SheetProps {
   isVisible: boolean
@@ -29,52 +30,44 @@ export function Sheet({
   children,
 }: SheetProps): JSX.Element {
   const { t } = useTranslation()
-  const colors = useColors()
   const insets = useSafeAreaInsets()
-  const maxHeight = useWindowDimensions().height - insets.top - 2 * spacing.xl
-  useKeyboardDismissal(isVisible)
+  const windowSize = useWindowDimensions()
+  const width = Math.min(MAX_WIDTH, windowSize.width)
+  const maxHeight = windowSize.height - insets.top - 2 * spacing.xl
   return (
-    <Portal>
-      <Modal
-        visible={isVisible}
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={styles.wrapper}
-        contentContainerStyle={styles.container}
+    <Modal
+      isVisible={isVisible}
+      onDismiss={onDismiss}
+      wrapperStyle={styles.wrapper}
+      surfaceStyle={styles.surface}
+    >
+      <View
+        role="dialog"
+        aria-label={title}
+        style={isFullHeight ? { width, height: maxHeight } : { width, maxHeight }}
       >
-        <View
-          role="dialog"
-          aria-label={title}
-          style={[
-            styles.sheet,
-            { backgroundColor: colors.surface },
-            isFullHeight ? { height: maxHeight } : { maxHeight },
-          ]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon={X} label={t('common.close')} onPress={onDismiss} />
-          </View>
-          <KeyboardAwareScrollView
-            alwaysBounceVertical={false}
-            bottomOffset={spacing.xxl}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
-          >
-            {children}
-          </KeyboardAwareScrollView>
+        <View style={styles.header}>
+          <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon={X} label={t('common.close')} onPress={onDismiss} />
         </View>
-      </Modal>
-    </Portal>
+        <KeyboardAwareScrollView
+          alwaysBounceVertical={false}
+          bottomOffset={spacing.xxl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      </View>
+    </Modal>
   )
 }
 
 const styles = StyleSheet.create({
   wrapper: { alignItems: 'center', justifyContent: 'flex-end', marginBottom: 0 },
-  container: { width: '100%', maxWidth: 560, shadowOpacity: 0 },
-  sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  surface: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

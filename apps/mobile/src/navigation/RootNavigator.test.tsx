@@ -3,9 +3,9 @@ import path from 'node:path'
 import { screen, testRouter } from 'expo-router/testing-library'
 
 import {
-  advanceTime,
   createTestDevice,
   fillField,
+  openLink,
   pressButton,
   renderApp,
   restartApp,
@@ -17,14 +17,6 @@ const ROUTE_LINKS = readdirSync(path.join(__dirname, '../app'), { recursive: tru
   .filter((filePath) => filePath.endsWith('.tsx') && !filePath.endsWith('_layout.tsx'))
   .map((filePath) => filePath.replaceAll(path.sep, '/').replace(/\(tabs\)\/|(index)?\.tsx$/g, ''))
   .map((routePath) => `tallyword://${routePath.replace(/\[\w+\]/g, '1')}`)
-
-const addLinkListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener')
-
-async function openLink(url) {
-  const [, listener] = addLinkListener.mock.lastCall
-  void listener({ url })
-  await advanceTime(0)
-}
 
 test('opens a link while no attempt runs', async () => {
   await renderApp(await createTestDevice())

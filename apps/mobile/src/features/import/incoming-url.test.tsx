@@ -2,7 +2,7 @@ import { createAppLink, createListLink } from '@tallyword/core'
 import { act, screen } from 'expo-router/testing-library'
 import { Linking } from 'react-native'
 
-import { advanceTime, createTestDevice, pressButton, renderApp } from '../../../test'
+import { advanceTime, createTestDevice, openLink, pressButton, renderApp } from '../../../test'
 import { createFakeFile } from '../../../test/fakes/import-sources'
 import { redirectSystemPath } from './incoming-url'
 
@@ -21,13 +21,8 @@ const APP_LINK = createAppLink(
 )
 
 async function openWithAppRunning(device, ...urls) {
-  const addEventListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener')
   await renderApp(device)
-  for (const url of urls) {
-    const [, listener] = addEventListener.mock.lastCall
-    await act(async () => listener({ url }))
-    await advanceTime(100)
-  }
+  for (const url of urls) await openLink(url)
 }
 
 async function openWithAppClosed(device, url) {
