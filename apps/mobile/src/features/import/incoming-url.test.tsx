@@ -2,7 +2,14 @@ import { createAppLink, createListLink } from '@tallyword/core'
 import { act, screen } from 'expo-router/testing-library'
 import { Linking } from 'react-native'
 
-import { advanceTime, createTestDevice, openLink, pressButton, renderApp } from '../../../test'
+import {
+  advanceTime,
+  createTestDevice,
+  openLink,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../../../test'
 import { createFakeFile } from '../../../test/fakes/import-sources'
 import { redirectSystemPath } from './incoming-url'
 
@@ -20,14 +27,21 @@ const APP_LINK = createAppLink(
   ),
 )
 
-async function openWithAppRunning(device, ...urls) {
+// expo-linking's native record of the latest URL.
+let linkingUrl
+jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockImplementation(() => linkingUrl)
+jest.spyOn(jest.requireMock('expo-linking'), 'clearInitialURL').mockImplementation(() => {
+  linkingUrl = null
+})
+
+async function openWithAppRunning(device, url) {
   await renderApp(device)
-  for (const url of urls) await openLink(url)
+  await openLink(url)
 }
 
-async function openWithAppClosed(device, url) {
-  jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValue(url)
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url)
+async function openWithAppClosed(device, url, activityUrl = url) {
+  linkingUrl = url
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(activityUrl)
   // Without an initial URL, the router asks the system for the one that launched the app.
   await renderApp(device, null)
   await advanceTime(100)
@@ -67,13 +81,46 @@ describe.each([
   })
 })
 
+describe.each([
+  ['is slow to report its URL', new Promise(() => {})],
+  ['is restored without a URL', null],
+])('when the activity %s', (_, activityUrl) => {
+  test('a link opens its list', async () => {
+    await openWithAppClosed(await createTestDevice(), APP_LINK, activityUrl)
+    await advanceTime(200)
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Animals')
+  })
+
+  test('shared text opens its list', async () => {
+    const device = await createTestDevice()
+    device.importSources.getSharedContent.mockReturnValue({ kind: 'text', text: 'dog;hund' })
+
+    await openWithAppClosed(device, null, activityUrl)
+    await advanceTime(200)
+
+    expect(screen.getByText('hund')).toBeOnTheScreen()
+  })
+})
+
+test('a later launch does not open the same link again', async () => {
+  const device = await createTestDevice()
+  await openWithAppClosed(device, APP_LINK, null)
+
+  await restartApp(device, null)
+
+  expect(screen.getByRole('heading', { name: 'No lists yet' })).toBeOnTheScreen()
+})
+
 test('a second share replaces the preview of the first', async () => {
   const device = await createTestDevice()
+  await renderApp(device)
   device.importSources.getSharedContent
     .mockReturnValueOnce({ kind: 'text', text: 'First\ndog;hund' })
     .mockReturnValueOnce({ kind: 'text', text: 'Second\ncat;katt' })
 
-  await openWithAppRunning(device, SHARE_URL, SHARE_URL)
+  await openLink(SHARE_URL)
+  await openLink(SHARE_URL)
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Second')
 })
@@ -99,5 +146,5 @@ test('Back leads to Lists after a link launched the app and its list was importe
 })
 
 test('leaves the URL of a normal launch unchanged', () => {
-  expect(redirectSystemPath({ path: 'tallyword:///' })).toBe('tallyword:///')
+  expect(redirectSystemPath({ path: 'tallyword:///', initial: true })).toBe('tallyword:///')
 })
