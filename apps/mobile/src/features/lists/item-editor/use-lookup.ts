@@ -1,7 +1,7 @@
 import type { LanguagePair } from '@tallyword/core'
-import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
+import { useExclusiveMutation } from '../../../hooks/use-exclusive-mutation'
 import { useDependencies } from '../../../platform/dependencies'
 import { useToast } from '../../../providers/ToastProvider'
 
@@ -24,7 +24,7 @@ export function useLookup(languagePair: LanguagePair): (prompt: string) => void 
   const { t } = useTranslation()
   const { browser, connectivity } = useDependencies()
   const { showToast } = useToast()
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async (prompt: string) => {
       if (await connectivity.isOnline())
         await browser.openUrl(createLookupUrl(prompt, languagePair))
