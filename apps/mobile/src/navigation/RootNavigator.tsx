@@ -2,19 +2,15 @@ import { Stack } from 'expo-router'
 import type { JSX } from 'react'
 
 import { useRunningAttemptStore } from '../features/class-test/queries'
-import { useColors } from '../theme'
 
 /**
  * While a class test runs, the router drops the protected routes from the history and ignores
  * links to them, which leaves only the run. Add every new route inside `Stack.Protected`.
  */
 export function RootNavigator(): JSX.Element {
-  const colors = useColors()
   const isAttemptRunning = useRunningAttemptStore() !== null
   return (
-    <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-    >
+    <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={!isAttemptRunning}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="class-test/[classTestId]" />
