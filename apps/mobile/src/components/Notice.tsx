@@ -6,6 +6,7 @@ import type { JSX, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { radii, spacing, useToneColors, type Tone } from '../theme'
+import { Button, type ButtonProps } from './Button'
 import type { IconComponent } from './icon-component'
 import { Text } from './Text'
 
@@ -22,6 +23,7 @@ interface NoticeProps {
   title: string
   message?: string
   icon?: IconComponent
+  action?: Pick<ButtonProps, 'label' | 'onPress'>
   children?: ReactNode
 }
 
@@ -30,6 +32,7 @@ export function Notice({
   title,
   message,
   icon: Icon = TONE_ICONS[tone],
+  action,
   children,
 }: NoticeProps): JSX.Element {
   const { color, backgroundColor } = useToneColors(tone)
@@ -46,6 +49,7 @@ export function Notice({
           </Text>
         )}
         {children}
+        {action && <Button variant="text" {...action} style={styles.action} />}
       </View>
     </View>
   )
@@ -60,4 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   textColumn: { flex: 1, gap: 2 },
+  // The margins cancel the button's padding, so that its label lines up with the text.
+  action: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
 })

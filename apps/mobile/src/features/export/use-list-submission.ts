@@ -1,8 +1,9 @@
 import type { WordListContent } from '@tallyword/core'
-import { useMutation, useQuery } from '@tanstack/react-query'
+import { useMutation } from '@tanstack/react-query'
 import { setStringAsync as copyText } from 'expo-clipboard'
 import { useTranslation } from 'react-i18next'
 
+import { useHasMailAccount } from '../../hooks/use-has-mail-account'
 import { formatListDescription } from '../../i18n/format'
 import { useDependencies } from '../../platform/dependencies'
 import { createListFile } from './list-file'
@@ -18,13 +19,7 @@ interface ListSubmission {
 export function useListSubmission(content: WordListContent, isEnabled: boolean): ListSubmission {
   const { t } = useTranslation()
   const { mailComposer, sharing, siteAddresses } = useDependencies()
-  const { data: hasMailAccount = false, isFetched: isReady } = useQuery({
-    queryKey: ['hasMailAccount'],
-    queryFn: () => mailComposer.isAvailable(),
-    enabled: isEnabled,
-    // The user can add an account while the app is open.
-    staleTime: 0,
-  })
+  const { data: hasMailAccount = false, isFetched: isReady } = useHasMailAccount(isEnabled)
 
   function composeMail(): Promise<void> {
     const { title, items } = content

@@ -21,7 +21,7 @@ export function HandOverButtons({ entry, variant }: HandOverButtonsProps): JSX.E
   const { t } = useTranslation('translation', { keyPrefix: 'submission.handOver' })
   const isLockActive = useIsLockActive()
   const [isConfirming, setIsConfirming] = useState(false)
-  const { hasMailApp, openMailApp, shareResultFile } = useHandOver(entry, () =>
+  const { hasMailAccount, openMailApp, shareResultFile } = useHandOver(entry, () =>
     setIsConfirming(true),
   )
   const { mutate: recordHandOver } = useRecordHandOver()
@@ -38,11 +38,11 @@ export function HandOverButtons({ entry, variant }: HandOverButtonsProps): JSX.E
   return (
     <>
       <ButtonRow>
-        {hasMailApp && (
+        {hasMailAccount && (
           <Button variant={variant} icon={Mail} label={t('mail')} onPress={openMailApp} />
         )}
         <Button
-          variant={hasMailApp ? 'tonal' : variant}
+          variant={hasMailAccount ? 'tonal' : variant}
           icon={Share}
           label={t('share')}
           onPress={shareResultFile}

@@ -1,14 +1,14 @@
-import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
 import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation'
+import { useHasMailAccount } from '../../hooks/use-has-mail-account'
 import { createSharedFile } from '../../platform/shared-file'
 import type { QueueEntry } from './queue/result-queue'
 import { loadResultDraft } from './queue/send-email'
 import { useSendContext } from './send-context'
 
 interface HandOver {
-  hasMailApp: boolean
+  hasMailAccount: boolean
   openMailApp: () => void
   shareResultFile: () => void
 }
@@ -19,10 +19,7 @@ export function useHandOver(entry: QueueEntry, onReturn: () => void): HandOver {
   const context = useSendContext()
   const { mailComposer, sharing } = context
 
-  const { data: hasMailApp = false } = useQuery({
-    queryKey: ['hasMailApp'],
-    queryFn: () => mailComposer.isAvailable(),
-  })
+  const { data: hasMailAccount = false } = useHasMailAccount()
   const { mutate: openMailApp } = useExclusiveMutation<void, void>({
     mutationFn: async () => mailComposer.composeMail(await loadResultDraft(context, entry)),
     onSuccess: onReturn,
@@ -37,5 +34,5 @@ export function useHandOver(entry: QueueEntry, onReturn: () => void): HandOver {
     meta: { errorMessage: t('common.shareError') },
   })
 
-  return { hasMailApp, openMailApp, shareResultFile }
+  return { hasMailAccount, openMailApp, shareResultFile }
 }

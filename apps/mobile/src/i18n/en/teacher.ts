@@ -46,7 +46,6 @@ export const teacher = {
   },
   createdTests: {
     section: 'Your class tests',
-    timeLimit: '{{count, number}} min',
     recipient: 'Results go to {{teacherEmail}}',
     shareFile: 'Share as a file',
     shareFileDescription: 'For e-mail and classroom platforms',

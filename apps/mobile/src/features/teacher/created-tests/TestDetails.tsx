@@ -1,5 +1,4 @@
 import type { ClassTest } from '@tallyword/core'
-import Timer from 'lucide-react-native/icons/timer'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -7,23 +6,16 @@ import { StyleSheet, View } from 'react-native'
 import { Pill } from '../../../components/Pill'
 import { Text } from '../../../components/Text'
 import { spacing } from '../../../theme'
+import { ClassTestPills } from '../../class-test/ClassTestPills'
 
 export function TestDetails({ classTest }: { classTest: ClassTest }): JSX.Element {
   const { t } = useTranslation()
-  const { items, teacherEmail, testCode, timeLimitMin } = classTest
+  const { teacherEmail, testCode } = classTest
   return (
     <View style={styles.details}>
-      <View style={styles.pills}>
+      <ClassTestPills classTest={classTest}>
         <Pill label={testCode} />
-        <Pill tone="primary" label={t('common.wordCount', { count: items.length })} />
-        {timeLimitMin !== null && (
-          <Pill
-            tone="primary"
-            icon={Timer}
-            label={t('teacher.createdTests.timeLimit', { count: timeLimitMin })}
-          />
-        )}
-      </View>
+      </ClassTestPills>
       <Text variant="caption">{t('teacher.createdTests.recipient', { teacherEmail })}</Text>
     </View>
   )
@@ -31,5 +23,4 @@ export function TestDetails({ classTest }: { classTest: ClassTest }): JSX.Elemen
 
 const styles = StyleSheet.create({
   details: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 })

@@ -2,12 +2,9 @@ import { findMultiPartAnswers } from '@tallyword/core'
 import { router } from 'expo-router'
 import { useMemo, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
-import { Button } from '../../../components/Button'
 import { Notice } from '../../../components/Notice'
 import { Text } from '../../../components/Text'
-import { spacing } from '../../../theme'
 import { useListWithItems } from '../../lists/queries'
 
 const MAX_VISIBLE_ANSWER_COUNT = 3
@@ -24,6 +21,10 @@ export function MultiPartAnswersNotice({ listId }: { listId: string }): JSX.Elem
       tone="warning"
       title={t('teacher.multiPart.title', { count: items.length })}
       message={t('teacher.multiPart.message')}
+      action={{
+        label: t('teacher.multiPart.editList'),
+        onPress: () => router.navigate(`/lists/${listId}`),
+      }}
     >
       {items.slice(0, MAX_VISIBLE_ANSWER_COUNT).map(({ id, answer }) => (
         <Text key={id} variant="captionStrong" numberOfLines={2}>
@@ -35,17 +36,6 @@ export function MultiPartAnswersNotice({ listId }: { listId: string }): JSX.Elem
           {t('teacher.multiPart.more', { count: hiddenCount })}
         </Text>
       )}
-      <Button
-        variant="text"
-        label={t('teacher.multiPart.editList')}
-        onPress={() => router.navigate(`/lists/${listId}`)}
-        style={styles.button}
-      />
     </Notice>
   )
 }
-
-const styles = StyleSheet.create({
-  // The margins cancel the button's padding, so that its label lines up with the text.
-  button: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
-})
