@@ -1,8 +1,10 @@
 import type { TextDetails } from '@tallyword/core'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { Notice } from '../../../components/Notice'
+import { spacing } from '../../../theme'
 
 export function OmissionNotices({ details }: { details: TextDetails }): JSX.Element {
   const { t } = useTranslation()
@@ -12,7 +14,7 @@ export function OmissionNotices({ details }: { details: TextDetails }): JSX.Elem
   )
 
   return (
-    <>
+    <View style={styles.notices}>
       {headerNames.length > 0 && (
         <Notice
           tone="neutral"
@@ -27,6 +29,8 @@ export function OmissionNotices({ details }: { details: TextDetails }): JSX.Elem
           message={unusedColumns.map(({ label }) => label).join(' · ')}
         />
       )}
-    </>
+    </View>
   )
 }
+
+const styles = StyleSheet.create({ notices: { gap: spacing.md, marginTop: spacing.md } })

@@ -13,7 +13,7 @@ const COLLAPSED_ROW_COUNT = 5
 interface PairListProps {
   items: WordPair[]
   header: JSX.Element
-  footer: JSX.Element
+  footer?: JSX.Element
 }
 
 export function PairList({ items, header, footer }: PairListProps): JSX.Element {

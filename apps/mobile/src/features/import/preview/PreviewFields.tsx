@@ -8,6 +8,7 @@ import { LanguagePairField } from '../../../components/LanguagePairField'
 import { Text } from '../../../components/Text'
 import { sizes, spacing } from '../../../theme'
 import { AdjustButton } from './AdjustButton'
+import { PreviewNotices } from './PreviewNotices'
 import type { ImportForm } from './use-import-form'
 import type { Preview } from './use-preview'
 
@@ -40,6 +41,7 @@ export function PreviewFields({ preview, control }: PreviewFieldsProps): JSX.Ele
       {!preview.hasOwnLanguages && (
         <Text variant="caption">{t('import.preview.languageHint')}</Text>
       )}
+      <PreviewNotices wordList={preview} />
       <View style={styles.countRow}>
         <Text role="heading" variant="heading">
           {t('common.wordCount', { count: preview.items.length })}

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '../../../components/Button'
 import { Screen } from '../../../components/Screen'
 import { ImportHeader } from '../ImportHeader'
+import { OmissionNotices } from './OmissionNotices'
 import { PairList } from './PairList'
 import { PreviewFields } from './PreviewFields'
-import { PreviewNotices } from './PreviewNotices'
 import { useImportForm } from './use-import-form'
 import { usePreview } from './use-preview'
 
@@ -35,7 +35,7 @@ export function PreviewStep({ wordList }: { wordList: ImportedWordList }): JSX.E
       <PairList
         items={preview.items}
         header={<PreviewFields preview={preview} control={control} />}
-        footer={<PreviewNotices wordList={preview} />}
+        footer={preview.textDetails && <OmissionNotices details={preview.textDetails} />}
       />
     </Screen>
   )

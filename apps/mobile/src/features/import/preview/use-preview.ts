@@ -30,11 +30,11 @@ export function usePreview(initialList: ImportedWordList): Preview {
   const [chosenLanguagePair, setLanguagePair] = useState<LanguagePair>()
   const [isSwapped, setIsSwapped] = useState(false)
 
-  const sidedList = useMemo(
+  const displayedList = useMemo(
     () => (isSwapped ? swapSides(wordList) : wordList),
     [isSwapped, wordList],
   )
-  const languagePair = chosenLanguagePair ?? sidedList.languagePair ?? defaultLanguagePair
+  const languagePair = chosenLanguagePair ?? displayedList.languagePair ?? defaultLanguagePair
 
   function toggleSides(): void {
     setIsSwapped(!isSwapped)
@@ -51,7 +51,7 @@ export function usePreview(initialList: ImportedWordList): Preview {
   }
 
   return {
-    ...sidedList,
+    ...displayedList,
     languagePair,
     hasOwnLanguages: wordList.languagePair !== undefined,
     setLanguagePair,
