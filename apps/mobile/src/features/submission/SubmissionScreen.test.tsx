@@ -137,3 +137,12 @@ describe('Next student', () => {
     expect(screen.getByRole('button', { name: 'Practise mistakes (1)' })).toBeOnTheScreen()
   })
 })
+
+test('asks the student to keep the app open while the result waits for a retry', async () => {
+  const device = await createDeviceWithAccount()
+  device.connectivity.state.setValue(false)
+
+  await renderSubmission(device)
+
+  expect(screen.getByText('Keep Tallyword open until they are sent')).toBeOnTheScreen()
+})

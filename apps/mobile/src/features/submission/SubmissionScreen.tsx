@@ -1,3 +1,4 @@
+import { canHandOverResult } from '@tallyword/core'
 import { useLocalSearchParams } from 'expo-router'
 import Check from 'lucide-react-native/icons/check'
 import { useEffect, type JSX } from 'react'
@@ -11,10 +12,15 @@ import { ScrollScreen } from '../../components/ScrollScreen'
 import { spacing } from '../../theme'
 import { LockStatusRow } from './LockStatusRow'
 import { useQueueEntry } from './queries'
+import type { QueueEntry } from './queue/result-queue'
 import { useResultQueue } from './queue/use-result-queue'
 import { SendStatusRow } from './SendStatusRow'
 import { SubmissionActions } from './SubmissionActions'
 import { SubmissionHeadline } from './SubmissionHeadline'
+
+function isAwaitingRetry(entry: QueueEntry): boolean {
+  return entry.state === 'queued' && !canHandOverResult(entry)
+}
 
 export function SubmissionScreen(): JSX.Element {
   const { t } = useTranslation()
@@ -37,7 +43,9 @@ export function SubmissionScreen(): JSX.Element {
                 icon={Check}
                 tone="success"
                 title={t('submission.saved.title')}
-                description={t('submission.saved.description')}
+                description={t(
+                  `submission.saved.${isAwaitingRetry(entry) ? 'keepAppOpen' : 'description'}`,
+                )}
               />
               <SendStatusRow entry={entry} />
               <LockStatusRow isFirstSendPending={entry.state === 'finished'} />

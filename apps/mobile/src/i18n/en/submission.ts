@@ -8,7 +8,11 @@ export const submission = {
     failed: 'Could not send',
     handedOver: 'Result handed over',
   },
-  saved: { title: 'Answers saved', description: 'Safe on this device' },
+  saved: {
+    title: 'Answers saved',
+    description: 'Safe on this device',
+    keepAppOpen: 'Keep Tallyword open until they are sent',
+  },
   status: {
     sending: 'Sending',
     sent: 'E-mail sent',
@@ -62,7 +66,7 @@ export const submission = {
     end: 'You can end the lock',
     guidedAccess: 'Triple-click, then ask your teacher',
     screenPinning: 'Swipe up and hold, or hold Back and Overview',
-    off: { title: 'The lock is off', description: 'You can use other apps again' },
+    off: { title: 'The lock is off', description: 'The test is over' },
   },
   handOver: {
     endLockFirst: 'End the lock to send it',
