@@ -6,7 +6,8 @@ import { getLocales } from 'expo-localization'
 const STORAGE_KEY = 'lastLanguagePair'
 
 async function loadDefaultLanguagePair(): Promise<LanguagePair> {
-  const storedJson = await AsyncStorage.getItem(STORAGE_KEY)
+  // Startup waits for this value, so a read error must not stop the app from opening.
+  const storedJson = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null)
   if (storedJson !== null) return JSON.parse(storedJson) as LanguagePair
   const deviceLanguage = resolveDeviceLanguage(
     getLocales().flatMap((locale) => locale.languageCode ?? []),

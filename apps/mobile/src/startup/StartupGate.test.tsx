@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { seedWordList } from '@tallyword/database/testing'
 import { screen } from 'expo-router/testing-library'
 
@@ -22,4 +23,12 @@ test('a successful retry shows the stored lists', async () => {
   await pressButton('Try again')
 
   expect(screen.getByRole('button', { name: /^Animals,/ })).toBeOnTheScreen()
+})
+
+test('starts when the last chosen languages cannot be read', async () => {
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('disk I/O error'))
+
+  await renderApp(await createTestDevice())
+
+  expect(screen.getByRole('heading', { name: 'No lists yet' })).toBeOnTheScreen()
 })
