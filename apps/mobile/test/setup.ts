@@ -4,6 +4,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 // @exodus/bytes detects Node and then expects Node's TextDecoder, not Expo's UTF-8-only one.
 globalThis.TextDecoder = TextDecoder
 
+// Hermes has no Intl.PluralRules, so the tests use i18next's fallback rule as a phone does.
+delete Intl.PluralRules
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 )
