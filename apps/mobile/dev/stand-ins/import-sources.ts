@@ -2,7 +2,7 @@ import { getStringAsync } from 'expo-clipboard'
 import { getDocumentAsync } from 'expo-document-picker'
 import { router } from 'expo-router'
 
-import { redirectSystemPath } from '../../src/features/import/incoming-url'
+import { createImportPath, SHARE_URL } from '../../src/features/import/incoming-url'
 import type { ImportSources, ReadableFile, SharedContent } from '../../src/platform/import-sources'
 import type { OutboxEntry } from './outbox'
 
@@ -37,5 +37,5 @@ export const importSources: ImportSources = {
 /** Hands an outbox entry back to the app, as another app's share sheet would. */
 export function openEntryInApp({ text }: OutboxEntry): void {
   sharedContent = { kind: 'text', text }
-  router.navigate(redirectSystemPath({ path: 'tallyword://expo-sharing' }))
+  router.navigate(createImportPath(SHARE_URL))
 }

@@ -66,17 +66,28 @@ describe.each([
     expect(device.importSources.openFile.mock.calls).toEqual([[FILE_URI]])
     expect(screen.getByText('hund')).toBeOnTheScreen()
   })
+})
 
-  test.each([
-    { kind: 'text', text: 'dog;hund' },
-    { kind: 'file', file: createFakeFile('dog;hund') },
-  ])('a shared $kind is read and then cleared', async (sharedContent) => {
+describe.each([
+  { kind: 'text', text: 'dog;hund' },
+  { kind: 'file', file: createFakeFile('dog;hund') },
+])('a shared $kind', (sharedContent) => {
+  test('opens its list in the running app', async () => {
+    const device = await createTestDevice()
+    await renderApp(device)
+    device.importSources.getSharedContent.mockReturnValue(sharedContent)
+
+    await openLink(SHARE_URL)
+
+    expect(screen.getByText('hund')).toBeOnTheScreen()
+  })
+
+  test('is cleared once after it launched the app', async () => {
     const device = await createTestDevice()
     device.importSources.getSharedContent.mockReturnValue(sharedContent)
 
-    await openUrl(device, SHARE_URL)
+    await openWithAppClosed(device, SHARE_URL)
 
-    expect(screen.getByText('hund')).toBeOnTheScreen()
     expect(device.importSources.clearSharedContent).toHaveBeenCalledTimes(1)
   })
 })
