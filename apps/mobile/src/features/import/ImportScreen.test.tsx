@@ -1,9 +1,16 @@
 import { encodeClassTest } from '@tallyword/core'
 import { buildClassTest, digestSha256 } from '@tallyword/core/testing'
 import { getReceivedClassTests } from '@tallyword/database'
-import { screen } from 'expo-router/testing-library'
+import { fireEvent, screen } from 'expo-router/testing-library'
 
-import { createTestDevice, fillField, pressButton, renderApp, restartApp } from '../../../test'
+import {
+  advanceTime,
+  createTestDevice,
+  fillField,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../../../test'
 import { getStoredLists, pasteIntoImport, pickFileInImport } from '../../../test/import-actions'
 
 describe('a word list', () => {
@@ -145,4 +152,16 @@ test.each([
   await pickFileInImport(content)
 
   expect(screen.getByText(message)).toBeOnTheScreen()
+})
+
+test('a doubled tap on Choose a file opens one picker', async () => {
+  const device = await createTestDevice()
+  await renderApp(device, '/import')
+  const button = screen.getByRole('button', { name: /^Choose a file/ })
+
+  fireEvent.press(button)
+  fireEvent.press(button)
+  await advanceTime(0)
+
+  expect(device.importSources.pickFile).toHaveBeenCalledTimes(1)
 })

@@ -1,9 +1,10 @@
 import { parseImport, type ImportInput, type ImportResult } from '@tallyword/core'
-import { useMutation, type UseMutationResult } from '@tanstack/react-query'
+import type { UseMutationResult } from '@tanstack/react-query'
 import { useLocalSearchParams, useNavigation } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import { useEffect } from 'react'
 
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation'
 import { useDependencies } from '../../platform/dependencies'
 import type { ImportSources } from '../../platform/import-sources'
 import { readIncomingContent } from './incoming-url'
@@ -26,7 +27,7 @@ export function useImportFlow(): UseMutationResult<ParsedInput | null, Error, In
   const navigation = useNavigation()
   const { source, requestId } = useLocalSearchParams<{ source?: string; requestId?: string }>()
 
-  const flow = useMutation({
+  const flow = useExclusiveMutation({
     mutationFn: async (readInput: InputReader) => {
       const input = await readInput(importSources)
       return input && { input, result: await parseImport(input, digestSha256) }
@@ -36,10 +37,11 @@ export function useImportFlow(): UseMutationResult<ParsedInput | null, Error, In
     meta: { errorMessage: null },
   })
 
-  const { mutate } = flow
+  // Unlike mutate, mutateAsync replaces a pending read. Its error is shown through `flow.error`.
+  const { mutateAsync } = flow
   useEffect(() => {
-    if (source) mutate((sources) => readIncomingContent(source, sources))
-  }, [mutate, source, requestId])
+    if (source) mutateAsync((sources) => readIncomingContent(source, sources)).catch(() => null)
+  }, [mutateAsync, source, requestId])
 
   // Back returns to the first step, which still has the typed text.
   usePreventRemove(Boolean(flow.data) || flow.isError, ({ data: { action } }) => {
