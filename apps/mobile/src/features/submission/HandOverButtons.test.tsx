@@ -10,10 +10,17 @@ beforeEach(async () => {
   device = await createTestDevice()
 })
 
-test('offers other apps only after the lock is ended', async () => {
+test('offers no other app under the lock', async () => {
+  device.guidedMode.state.setValue(true)
+
+  await renderSubmission(device)
+
+  expect(await screen.findByRole('button', { name: 'End the lock to send it' })).toBeDisabled()
+})
+
+test('offers other apps once the lock is ended', async () => {
   device.guidedMode.state.setValue(true)
   await renderSubmission(device)
-  expect(await screen.findByRole('button', { name: 'End the lock to send it' })).toBeDisabled()
 
   await setFakeState(device.guidedMode, false)
 

@@ -4,6 +4,7 @@ import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { RowContent } from '../../components/RowContent'
+import { isAccountError } from './account/is-account-error'
 import type { QueueEntry } from './queue/result-queue'
 import { RowButton } from './RowButton'
 import { useRetryCountdown } from './use-retry-countdown'
@@ -19,7 +20,6 @@ export function SendErrorRow({ entry, errorCode, onRetry }: SendErrorRowProps): 
   const countdown = useRetryCountdown(entry)
   const hasFailed = entry.state === 'failed'
   const retryDescription = hasFailed ? t('submission.status.failed') : countdown
-  const isAccountError = errorCode === 'noAccount' || errorCode === 'loginRefused'
 
   return (
     <RowContent
@@ -27,7 +27,7 @@ export function SendErrorRow({ entry, errorCode, onRetry }: SendErrorRowProps): 
       tone={hasFailed ? 'error' : 'warning'}
       title={t(`submission.cause.${errorCode}`)}
       description={
-        isAccountError
+        isAccountError(errorCode)
           ? t(`submission.status.${errorCode}`, { address: entry.teacherEmail })
           : retryDescription
       }

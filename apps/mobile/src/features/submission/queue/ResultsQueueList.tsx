@@ -7,6 +7,7 @@ import { CardSegment } from '../../../components/CardSegment'
 import { RowGroup } from '../../../components/RowGroup'
 import { Section } from '../../../components/Section'
 import { spacing, useLayout } from '../../../theme'
+import { isAccountError } from '../account/is-account-error'
 import { SendingAccountRow } from '../account/SendingAccountRow'
 import { groupEntries } from './group-entries'
 import type { QueueEntry } from './result-queue'
@@ -19,9 +20,7 @@ export function ResultsQueueList({ entries }: { entries: QueueEntry[] }): JSX.El
   const { t } = useTranslation()
   const { columnPadding } = useLayout()
   const groups = groupEntries(entries)
-  const hasAccountError = groups.waiting.some(
-    ({ errorCode }) => errorCode === 'noAccount' || errorCode === 'loginRefused',
-  )
+  const hasAccountError = groups.waiting.some(({ errorCode }) => isAccountError(errorCode))
 
   return (
     <FlashList

@@ -2,7 +2,7 @@ import type { QueueEntry } from './result-queue'
 
 export const ENTRY_GROUP_NAMES = ['waiting', 'handedOver', 'sent'] as const
 
-export type EntryGroups = Record<(typeof ENTRY_GROUP_NAMES)[number], QueueEntry[]>
+type EntryGroups = Record<(typeof ENTRY_GROUP_NAMES)[number], QueueEntry[]>
 
 export function groupEntries(entries: QueueEntry[]): EntryGroups {
   const unsentEntries = entries.filter((entry) => entry.state !== 'sent')
