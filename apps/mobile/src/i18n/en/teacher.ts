@@ -60,7 +60,7 @@ export const teacher = {
     section: 'On the web page',
     classroomHelp: {
       title: 'Classroom help',
-      description: 'Set up the tablets before a first test',
+      description: 'Set up each tablet’s lock and sending account',
     },
     gradebook: { title: 'Gradebook', description: 'Gather results in a spreadsheet' },
     checker: { title: 'Result checker', description: 'See whether a result was altered' },
