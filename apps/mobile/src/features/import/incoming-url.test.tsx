@@ -1,5 +1,5 @@
 import { createAppLink, createListLink } from '@tallyword/core'
-import { act, screen } from 'expo-router/testing-library'
+import { screen } from 'expo-router/testing-library'
 import { Linking } from 'react-native'
 
 import {
