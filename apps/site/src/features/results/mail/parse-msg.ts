@@ -1,3 +1,4 @@
+// In a browser, msgreader needs the `buffer` and `string_decoder` packages.
 import MsgReader from '@kenjiuno/msgreader'
 
 import { getMessageBodies } from './message-bodies'
