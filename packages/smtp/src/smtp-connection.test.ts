@@ -18,6 +18,7 @@ beforeEach(() => jest.useFakeTimers())
 test.each([
   ['java.security.cert.CertPathValidatorException: Trust anchor not found.', 'tlsFailed'],
   ['The operation couldn’t be completed. (kCFStreamErrorDomainSSL error -9807.)', 'tlsFailed'],
+  ['Chain validation failed', 'tlsFailed'],
   ['Unable to resolve host "ssl0.mail.example"', 'connectionFailed'],
 ])('classifies the native error "%s" as %s', async (message, code) => {
   const { socket, connection } = createConnection()

@@ -3,7 +3,8 @@ import { SmtpError, type SmtpErrorCode } from './smtp-error'
 import type { ConnectionOptions, TlsSocket } from './tls-socket'
 
 // react-native-tcp-socket forwards only the message of a native error, never its code.
-const TLS_ERROR_MESSAGE = /cert|ssl|tls|handshake/i
+// Android reports a wrong device date as "Chain validation failed".
+const TLS_ERROR_MESSAGE = /cert|ssl|tls|handshake|chain validation/i
 
 function getConnectErrorCode(error: Error, host: string): SmtpErrorCode {
   const messageWithoutHost = error.message.replaceAll(host, '')
