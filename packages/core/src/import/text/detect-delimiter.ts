@@ -1,4 +1,4 @@
-import { DELIMITERS } from './delimiters'
+import { createDelimiterPattern, DELIMITERS } from './delimiters'
 import { isHeaderRow } from './header'
 import { type Line, replaceInLines } from './lines'
 import { countPairs, findCommonWidth, hasPair, type Row, splitRows } from './rows'
@@ -50,9 +50,10 @@ function maskText(lines: Line[], pattern: RegExp): Line[] {
 }
 
 function findBestDelimiter(lines: Line[]): string | undefined {
-  const candidates = [...Object.values(DELIMITERS), ...findUncommonDelimiters(lines)].map(
-    (delimiter) => scoreDelimiter(lines, delimiter),
-  )
+  const sampleText = lines.map(({ text }) => text).join('\n')
+  const candidates = [...Object.values(DELIMITERS), ...findUncommonDelimiters(lines)]
+    .filter((delimiter) => sampleText.search(createDelimiterPattern(delimiter)) !== -1)
+    .map((delimiter) => scoreDelimiter(lines, delimiter))
   const bestScore = Math.max(...candidates.map(({ score }) => score))
   const tiedCandidates = candidates.filter(
     ({ score }) => score > 0 && score >= bestScore * TIE_RATIO,
