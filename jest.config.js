@@ -37,6 +37,8 @@ const nodeProject = {
 
 module.exports = {
   // The first route test of a cold run transpiles the whole app.
-  testTimeout: 180_000,
+  testTimeout: 300_000,
+  // Each route test file loads the whole app, and a worker does not release all of it.
+  workerIdleMemoryLimit: '1GB',
   projects: [nodeProject, createMobileProject('ios'), createMobileProject('android')],
 }

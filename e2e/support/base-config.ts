@@ -7,7 +7,7 @@ const APP_PORT = process.env.APP_PORT ?? 8081
 const SITE_PORT = process.env.SITE_PORT ?? 5173
 
 export const ROOT_DIRECTORY = path.join(__dirname, '../..')
-export const APP_URL = `http://localhost:${APP_PORT}/`
+const APP_URL = `http://localhost:${APP_PORT}/`
 export const SITE_URL = `http://localhost:${SITE_PORT}/`
 
 const serverOptions = {

@@ -14,7 +14,7 @@ interface ControlAction {
   onPress: () => Promise<void> | void
 }
 
-export interface InputOverlay {
+interface InputOverlay {
   content: ReactNode
   /** Also run by the Return key. */
   primaryAction: ControlAction
@@ -103,7 +103,7 @@ export function AnswerControls({
         </View>
         {overlay?.content}
       </View>
-      <View style={[styles.buttonRow, isTapBlocked && styles.untouchable]}>
+      <View style={[styles.buttonRow, isTapBlocked && styles.tapBlocked]}>
         {secondaryAction && (
           <Button
             variant="text"
@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
   overlayArea: { flexShrink: 1, minHeight: sizes.field },
   coveredInput: { position: 'absolute', right: 0, bottom: 0, left: 0, opacity: 0 },
   buttonRow: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.xs },
-  untouchable: { pointerEvents: 'none' },
+  tapBlocked: { pointerEvents: 'none' },
   secondaryButton: { minWidth: 120, maxWidth: '45%' },
   primaryButton: { flex: 1 },
 })
