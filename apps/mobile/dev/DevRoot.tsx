@@ -12,7 +12,7 @@ export function DevRoot(): JSX.Element {
   return (
     <View style={styles.fill}>
       <ControlPanel onRelaunch={() => setLaunchCount((count) => count + 1)} />
-      <SafeAreaProvider testID="app-frame" style={styles.fill}>
+      <SafeAreaProvider style={styles.fill}>
         <App key={launchCount} dependencies={devDependencies} />
       </SafeAreaProvider>
     </View>

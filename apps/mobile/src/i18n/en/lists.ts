@@ -30,7 +30,7 @@ export const lists = {
     search: 'Search this list',
     practise: 'Practise',
     needsWords: 'Add a word to start practising.',
-    needsMistakes: 'No mistakes to practise. Words you miss collect here.',
+    needsMistakes: 'The mistake list is empty.',
     reverse: 'Reverse direction',
     reversed: 'Reversed: {{languagePair}}',
     edit: 'Edit',
