@@ -1,3 +1,5 @@
+import { createTaskQueue, type ScheduleTask } from '@tallyword/core'
+
 import { applyMigrations, getSchemaVersion } from './migrate'
 import type { Database, SqlDriver, SqlExecutor, SqlValue } from './sql'
 import { runInTransaction } from './transaction'
@@ -8,8 +10,6 @@ const CONNECTION_PRAGMAS = `
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
 `
-
-type ScheduleTask = <Result>(task: () => Promise<Result>) => Promise<Result>
 
 /** Configures and migrates the connection. On failure, closes `driver` and deletes nothing. */
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
@@ -31,15 +31,6 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
     ...createExecutor(driver, enqueueTask),
     runTransaction: (operation) =>
       enqueueTask(() => runInTransaction(driver, () => operation(transaction))),
-  }
-}
-
-function createTaskQueue(): ScheduleTask {
-  let lastTask: Promise<unknown> = Promise.resolve()
-  return (task) => {
-    const result = lastTask.then(task)
-    lastTask = result.catch(() => undefined)
-    return result
   }
 }
 

@@ -1,4 +1,9 @@
-import { applySendOutcome, type DeliveryErrorCode, type DeliveryStatus } from '@tallyword/core'
+import {
+  applySendOutcome,
+  createTaskQueue,
+  type DeliveryErrorCode,
+  type DeliveryStatus,
+} from '@tallyword/core'
 import { getDeliveries, saveDeliveryStatus, type Delivery } from '@tallyword/database'
 
 import type { Unsubscribe } from '../../../platform/subscription'
@@ -16,7 +21,7 @@ export class ResultQueue {
   private readonly pendingSends = new Map<string, Promise<DeliveryErrorCode | null>>()
   /** Overrides the database until it is written, so that a full disk causes no repeated e-mails. */
   private readonly unsavedStatuses = new Map<string, DeliveryStatus>()
-  private lastSend: Promise<unknown> = Promise.resolve()
+  private readonly enqueueSend = createTaskQueue()
 
   constructor(context: SendContext) {
     this.context = context
@@ -47,14 +52,13 @@ export class ResultQueue {
     const pendingSend = this.pendingSends.get(attemptId)
     if (pendingSend) return pendingSend
 
-    const send = this.lastSend
-      .then(() => this.runSend(attemptId, trigger))
-      .finally(() => {
+    const send = this.enqueueSend(() =>
+      this.runSend(attemptId, trigger).finally(() => {
         this.pendingSends.delete(attemptId)
         this.notifyListeners()
-      })
+      }),
+    )
     this.pendingSends.set(attemptId, send)
-    this.lastSend = send.catch(() => undefined)
     this.notifyListeners()
     return send
   }
