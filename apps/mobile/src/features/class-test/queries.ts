@@ -28,7 +28,8 @@ import { useDatabase } from '../../providers/database-context'
 import { WORD_LISTS_KEY } from '../lists/queries'
 import { createAttemptStore, readClock, type AttemptStore } from './attempt-store'
 
-const CLASS_TESTS_KEY = ['classTests']
+/** The prefix of every query key for stored class tests, created or received. */
+export const CLASS_TESTS_KEY = ['classTests']
 const RUNNING_ATTEMPT_KEY = ['runningAttempt']
 
 export function useClassTest(classTestId: string): UseQueryResult<ClassTest | null> {
@@ -61,11 +62,13 @@ export function useSaveClassTest(): UseMutationResult<
   })
 }
 
-export function useDeleteReceivedTest(): UseMutationResult<void, Error, string> {
+export function useDeleteClassTest(
+  origin: ClassTestOrigin,
+): UseMutationResult<void, Error, string> {
   const database = useDatabase()
   const queryClient = useQueryClient()
   return useMutation({
-    mutationFn: (classTestId) => deleteClassTest(database, classTestId, 'received'),
+    mutationFn: (classTestId) => deleteClassTest(database, classTestId, origin),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: CLASS_TESTS_KEY }),
   })
 }

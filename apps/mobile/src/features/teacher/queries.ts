@@ -9,7 +9,6 @@ import {
   type WordList,
 } from '@tallyword/core'
 import {
-  deleteClassTest,
   getClassTest,
   getCreatedClassTests,
   getItems,
@@ -29,8 +28,9 @@ import { useDependencies } from '../../platform/dependencies'
 import { createSharedFile } from '../../platform/shared-file'
 import type { SharedFile } from '../../platform/sharing'
 import { useDatabase } from '../../providers/database-context'
+import { CLASS_TESTS_KEY } from '../class-test/queries'
 
-const CREATED_TESTS_KEY = ['teacher', 'createdTests']
+const CREATED_TESTS_KEY = [...CLASS_TESTS_KEY, 'created']
 const TEACHER_EMAIL_KEY = ['teacher', 'lastEmail']
 const TEACHER_EMAIL_STORAGE_KEY = 'lastTeacherEmail'
 
@@ -89,15 +89,6 @@ export function useCreateTest(): UseMutationResult<SharedFile, Error, TestCreati
       await saveClassTest(database, { classTest, origin: 'created', now: clock.getWallTimeMs() })
       return file
     },
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: CREATED_TESTS_KEY }),
-  })
-}
-
-export function useDeleteCreatedTest(): UseMutationResult<void, Error, string> {
-  const database = useDatabase()
-  const queryClient = useQueryClient()
-  return useMutation({
-    mutationFn: (classTestId) => deleteClassTest(database, classTestId, 'created'),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: CREATED_TESTS_KEY }),
   })
 }

@@ -7,14 +7,14 @@ import { useTranslation } from 'react-i18next'
 import { ActionRow } from '../../../components/ActionRow'
 import { ConfirmDialog } from '../../../components/ConfirmDialog'
 import { Sheet } from '../../../components/Sheet'
-import { useDeleteCreatedTest } from '../queries'
+import { useDeleteClassTest } from '../../class-test/queries'
 import { ShareTestOptions } from './ShareTestOptions'
 
 const DATE_FORMAT = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short' })
 
 export function CreatedTestRow({ summary }: { summary: ClassTestSummary }): JSX.Element {
   const { t } = useTranslation()
-  const { mutate: deleteTest } = useDeleteCreatedTest()
+  const { mutate: deleteTest } = useDeleteClassTest('created')
   const [visibleOverlay, setVisibleOverlay] = useState<'actions' | 'delete' | null>(null)
   const { id, name, testCode, itemCount, savedAt } = summary
   const details = [
