@@ -12,14 +12,12 @@ function markAnswers({ classTest, itemOrder, givenAnswers, draftAnswer }: Attemp
   )
   return classTest.items.map((item, itemIndex) => {
     const givenAnswer = normalizeStoredText(answersByItemIndex.get(itemIndex) ?? '')
-    const isCorrect =
-      givenAnswer !== '' &&
-      isAnswerCorrect({
-        givenAnswer,
-        expectedAnswer: item.answer,
-        answerLang: getItemLanguagePair(item, classTest).answerLang,
-        matchingOptions: classTest.matchingOptions,
-      })
+    const isCorrect = isAnswerCorrect({
+      givenAnswer,
+      expectedAnswer: item.answer,
+      answerLang: getItemLanguagePair(item, classTest).answerLang,
+      matchingOptions: classTest.matchingOptions,
+    })
     return { prompt: item.prompt, expectedAnswer: item.answer, givenAnswer, isCorrect }
   })
 }
